@@ -1,0 +1,24 @@
+import { stripEmoji } from './emoji';
+import { cutCharacters, singleLine } from './text';
+
+export const MEMO_LIMIT = 50;
+const PREVIEW_LIMIT = 21;
+
+export interface FittedMemo {
+  text: string;
+  hadEmoji: boolean;
+  wasCut: boolean;
+}
+
+/** Text as a memo may hold it, with what had to go. Emoji go first, so they use none of the room. */
+export function fitMemo(typed: string): FittedMemo {
+  const line = singleLine(typed);
+  const plain = stripEmoji(line);
+  const text = cutCharacters(plain, MEMO_LIMIT);
+  return { text, hadEmoji: plain !== line, wasCut: text !== plain };
+}
+
+export function memoPreview(text: string): string {
+  const start = cutCharacters(text, PREVIEW_LIMIT);
+  return start === text ? text : `${start}…`;
+}

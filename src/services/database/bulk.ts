@@ -1,0 +1,51 @@
+import type { Medication } from '../../domain/medications';
+import { isReading, type LogRecord } from '../../domain/records';
+import { placeholders, type SqlConnection, type SqlValue } from './connection';
+import { COLUMNS } from './rows';
+
+/** Told how much of a job is done, from 0 to 1. */
+export type Progress = (fraction: number) => void;
+
+const ROWS_PER_STATEMENT = 500;
+
+async function insertRows(
+  sql: SqlConnection,
+  table: keyof typeof COLUMNS,
+  rows: readonly object[],
+  onInserted?: (count: number) => void,
+) {
+  const columns = COLUMNS[table];
+  const tuple = `(${placeholders(columns.length)})`;
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const batch = rows.slice(start, start + ROWS_PER_STATEMENT) as Record<string, SqlValue | boolean>[];
+    const values: SqlValue[] = [];
+    for (const row of batch) {
+      for (const column of columns) {
+        const value = row[column] ?? null;
+        values.push(typeof value === 'boolean' ? Number(value) : value);
+      }
+    }
+    await sql.runAsync(
+      `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${batch.map(() => tuple).join(', ')}`,
+      values,
+    );
+    onInserted?.(batch.length);
+  }
+}
+
+export const insertMedications = (sql: SqlConnection, medications: readonly Medication[]): Promise<void> =>
+  insertRows(sql, 'Medication', medications);
+
+/** Inserts many records, hundreds to a statement. The caller holds the transaction. */
+export async function insertRecords(
+  sql: SqlConnection,
+  records: readonly LogRecord[],
+  onProgress?: Progress,
+): Promise<void> {
+  let done = 0;
+  const onInserted = (count: number) => onProgress?.((done += count) / records.length);
+  const ofType = (type: LogRecord['type']) => records.filter((record) => record.type === type);
+  await insertRows(sql, 'Reading', records.filter(isReading), onInserted);
+  await insertRows(sql, 'ExtraCheck', ofType('extra_glucose'), onInserted);
+  await insertRows(sql, 'DayMemo', ofType('memo'), onInserted);
+}

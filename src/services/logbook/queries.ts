@@ -1,0 +1,64 @@
+// Questions that any logbook answers through its plain reads.
+import { ALL_TIME, singleDay, type Day } from '../../domain/days';
+import {
+  isGlucose,
+  type DataType,
+  type DayMemo,
+  type GlucoseRecord,
+  type ListedRecord,
+  type LogRecord,
+} from '../../domain/records';
+import type { Logbook } from './logbook';
+
+/** The glucose reading with the greatest date, then slot, whenever it was typed. */
+export async function latestGlucose(logbook: Logbook): Promise<GlucoseRecord | null> {
+  const [day] = await logbook.recordedDays({
+    period: ALL_TIME,
+    types: ['glucose'],
+    order: 'newest',
+    limit: 1,
+  });
+  const records = day ? await logbook.readPeriod(singleDay(day), ['glucose']) : [];
+  return records.findLast(isGlucose) ?? null;
+}
+
+export async function memoOf(logbook: Logbook, date: Day): Promise<DayMemo | null> {
+  const found = await logbook.find({ type: 'memo', date });
+  return found?.type === 'memo' ? found : null;
+}
+
+export interface HistoryPage {
+  /** Whole days, newest first. */
+  records: ListedRecord[];
+  /** The day that the next page begins on, if there is one. */
+  older: Day | null;
+}
+
+const DAYS_PER_PAGE = 14;
+
+/** The history from `start` back. A page's cost does not depend on how much history there is. */
+export async function readHistoryPage(
+  logbook: Logbook,
+  start: Day,
+  types: readonly DataType[],
+): Promise<HistoryPage> {
+  const period = { ...ALL_TIME, to: start };
+  const days = await logbook.recordedDays({ period, types, order: 'newest', limit: DAYS_PER_PAGE + 1 });
+  const records = await logbook.readPeriod(
+    { from: days.slice(0, DAYS_PER_PAGE).at(-1) ?? start, to: start },
+    types,
+  );
+  return { records: compacted(records.reverse()), older: days[DAYS_PER_PAGE] ?? null };
+}
+
+/** The list keeps every page scrolled past. Without timestamps or repeated strings, a row is a fifth the size. */
+function compacted(records: LogRecord[]): ListedRecord[] {
+  const seen = new Map<unknown, unknown>();
+  const shared = (value: unknown) => seen.get(value) ?? (seen.set(value, value), value);
+  return records.map((record) => {
+    const fields = Object.entries(record).filter(([name]) => name !== 'createdAt' && name !== 'updatedAt');
+    return Object.fromEntries(
+      fields.map(([name, value]) => [name, shared(value)]),
+    ) as unknown as ListedRecord;
+  });
+}

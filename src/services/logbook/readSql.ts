@@ -1,0 +1,59 @@
+import type { Day, Period } from '../../domain/days';
+import {
+  compareRecords,
+  DATA_TYPES,
+  READING_TYPES,
+  type DataType,
+  type LogRecord,
+  type RecordRef,
+} from '../../domain/records';
+import { placeholders, type SqlConnection } from '../database/connection';
+import { selectExtraChecks, selectMemos, selectReadings } from '../database/rows';
+import type { DayQuery } from './logbook';
+
+export async function find(sql: SqlConnection, record: RecordRef): Promise<LogRecord | null> {
+  const [found] = await (record.type === 'memo'
+    ? selectMemos(sql, 'WHERE date = ?', [record.date])
+    : record.type === 'extra_glucose'
+      ? selectExtraChecks(sql, 'WHERE id = ?', [record.id])
+      : selectReadings(sql, 'WHERE id = ? AND type = ?', [record.id, record.type]));
+  return found ?? null;
+}
+
+const IN_PERIOD = 'WHERE date BETWEEN ? AND ?';
+
+export async function readPeriod(
+  sql: SqlConnection,
+  { from, to }: Period,
+  types: readonly DataType[] = DATA_TYPES,
+): Promise<LogRecord[]> {
+  // The plus makes SQLite walk the date index, so that the rows arrive nearly sorted.
+  const ofTypes = `${IN_PERIOD} AND +type IN (${placeholders(types.length)})`;
+  const readings: LogRecord[] = await selectReadings(sql, ofTypes, [from, to, ...types]);
+  const extras = types.includes('glucose')
+    ? await selectExtraChecks(sql, `${IN_PERIOD} ORDER BY date, id`, [from, to])
+    : [];
+  const memos = types.includes('memo') ? await selectMemos(sql, IN_PERIOD, [from, to]) : [];
+  return readings.concat(extras, memos).sort(compareRecords);
+}
+
+export async function recordedDays(
+  sql: SqlConnection,
+  { period, types, order, limit }: DayQuery,
+): Promise<Day[]> {
+  // One branch per type: SQLite then merges index scans and stops at the limit.
+  const sources = [
+    ...READING_TYPES.filter((type) => types.includes(type)).map(
+      (type) => `Reading ${IN_PERIOD} AND type = '${type}'`,
+    ),
+    ...(types.includes('glucose') ? [`ExtraCheck ${IN_PERIOD}`] : []),
+    ...(types.includes('memo') ? [`DayMemo ${IN_PERIOD}`] : []),
+  ];
+  if (sources.length === 0) return [];
+  const union = sources.map((source) => `SELECT DISTINCT date FROM ${source}`).join(' UNION ');
+  const rows = await sql.getAllAsync<{ date: Day }>(
+    `${union} ORDER BY date ${order === 'newest' ? 'DESC' : 'ASC'} LIMIT ?`,
+    [...sources.flatMap(() => [period.from, period.to]), limit],
+  );
+  return rows.map((row) => row.date);
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { create } from 'zustand';
+import { requiredContext } from './required';
+
+export interface Overlay {
+  id: number;
+  content: ReactNode;
+  dismiss(): void;
+}
+
+/** Open sheets and dialogs, lowest first. */
+export const useOverlays = create<{ stack: Overlay[] }>(() => ({ stack: [] }));
+
+export const [DismissContext, useDismiss] = requiredContext<() => void>('Overlay');
+
+let lastId = 0;
+
+/** Shows a sheet or dialog. Resolves with its answer, or with undefined if it is dismissed. */
+export function present<Answer>(
+  render: (answer: (value: Answer) => void) => ReactNode,
+): Promise<Answer | undefined> {
+  return new Promise((resolve) => {
+    const id = ++lastId;
+    const close = (value?: Answer) => {
+      useOverlays.setState(({ stack }) => ({ stack: stack.filter((overlay) => overlay.id !== id) }));
+      resolve(value);
+    };
+    useOverlays.setState(({ stack }) => ({
+      stack: [...stack, { id, content: render(close), dismiss: () => close() }],
+    }));
+  });
+}

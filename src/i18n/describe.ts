@@ -1,0 +1,110 @@
+// Records and amounts in words, alike wherever they are shown or spoken.
+import { gradeOf, type Grade } from '../domain/grades';
+import {
+  measureOf,
+  shownText,
+  storedText,
+  type Measure,
+  type MeasuredType,
+  type Units,
+} from '../domain/measures';
+import { nameOf } from '../domain/medications';
+import { dataTypeOf, type RecordDraft } from '../domain/records';
+import type { Profile } from '../domain/settings';
+import type { Slot } from '../domain/slots';
+import type { Wording } from './wording';
+
+export const CHECK_MARK = '✓';
+
+export const spaced = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' ');
+export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+export const slotName = (slot: Slot, { t }: Wording): string => (slot === 'none' ? '' : t(`slots.${slot}`));
+
+export function unitOf(
+  type: MeasuredType,
+  units: Units,
+  { t }: Wording,
+  count = 0,
+): { short: string; spoken: string } {
+  if (type === 'medication') return { short: '', spoken: '' };
+  if (type === 'insulin') {
+    // Never "U", which is misread as a zero.
+    const word = t('units.insulin', { count });
+    return { short: word, spoken: word };
+  }
+  const short = type === 'weight' ? units.weightUnit : units.glucoseUnit;
+  return { short, spoken: t(`units.spoken.${short}`) };
+}
+
+export interface Amount {
+  figure: string;
+  unit: string;
+  /** The figure with its unit. */
+  text: string;
+  spoken: string;
+}
+
+/** A stored value in the user's units. Null is a check mark. */
+export function describeAmount(
+  type: MeasuredType,
+  stored: number | null,
+  units: Units,
+  wording: Wording,
+): Amount {
+  if (stored === null)
+    return { figure: CHECK_MARK, unit: '', text: CHECK_MARK, spoken: wording.t('units.taken') };
+  const figure = wording.number(storedText(stored, measureOf(type, units)));
+  const unit = unitOf(type, units, wording, stored);
+  return { figure, unit: unit.short, text: spaced(figure, unit.short), spoken: spaced(figure, unit.spoken) };
+}
+
+export function describeRange(measure: Measure, unit: string, { t, number }: Wording): string {
+  const [from, to] = [number(shownText(measure.min, measure)), number(shownText(measure.max, measure))];
+  return spaced(t('common.range', { from, to }), unit);
+}
+
+const STEP_NAMES = { 1: 'whole', 0.5: 'half', 0.1: 'tenth' } as const;
+
+/** What to say when a typed number is refused. */
+export function describeAllowed(measure: Measure, unit: string, wording: Wording): string {
+  const range = describeRange(measure, unit, wording);
+  return wording.t(`entry.allowed.${STEP_NAMES[measure.step]}`, {
+    range,
+    step: wording.number(measure.step),
+  });
+}
+
+export interface RecordWords {
+  /** The drug's name, or else the type. */
+  title: string;
+  /** The slot or clock time. Empty for a weight or a memo. */
+  when: string;
+  amount: Amount;
+  grade: Grade | null;
+}
+
+export function describeRecord(
+  record: RecordDraft,
+  { settings, medications }: Profile,
+  wording: Wording,
+): RecordWords {
+  const { t } = wording;
+  const title =
+    ('medicationId' in record && nameOf(medications, record.medicationId)) || t(`types.${record.type}`);
+  if (record.type === 'memo') {
+    return {
+      title,
+      when: '',
+      amount: { figure: '', unit: '', text: record.text, spoken: record.text },
+      grade: null,
+    };
+  }
+  const { slot, value } = record;
+  return {
+    title,
+    when: record.type === 'extra_glucose' ? wording.time(record.time) : slotName(slot, wording),
+    amount: describeAmount(record.type, value, settings, wording),
+    grade: dataTypeOf(record) === 'glucose' && value !== null ? gradeOf(value, slot, settings) : null,
+  };
+}

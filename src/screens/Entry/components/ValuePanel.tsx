@@ -1,0 +1,66 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { FieldMessage } from '../../../components/ui/FieldMessage';
+import { useAppearance } from '../../../context/appearance';
+import { useSettings } from '../../../context/profile';
+import { useWording } from '../../../context/wording';
+import { looksLikeMmol } from '../../../domain/typedNumber';
+import { describeAllowed, describeRange, unitOf } from '../../../i18n/describe';
+import { space } from '../../../theme';
+import type { EntryValue } from '../hooks/useEntryValue';
+
+interface ValuePanelProps {
+  value: EntryValue;
+  onSubmit(): void;
+}
+
+/** The number, its unit and its range. It is a real input, so hardware keys and paste work too. */
+export function ValuePanel({ value, onSubmit }: ValuePanelProps) {
+  const { colors, typography } = useAppearance();
+  const wording = useWording();
+  const { t } = wording;
+  const unit = unitOf(value.type, useSettings(), wording).short;
+  const isRefused = value.number.status === 'invalid';
+  const { fontFamily, fontSize } = typography.entry.style;
+
+  return (
+    <Card surface={isRefused ? 'chosen' : 'blush'} style={styles.panel}>
+      <View style={styles.line}>
+        <TextInput
+          aria-label={t('entry.value')}
+          value={value.text}
+          onChangeText={value.setText}
+          onSubmitEditing={onSubmit}
+          submitBehavior="submit"
+          inputMode="decimal"
+          showSoftInputOnFocus={false}
+          autoFocus
+          selectTextOnFocus
+          autoComplete="off"
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={typography.entry.maxFontSizeMultiplier}
+          style={[styles.input, { fontFamily, fontSize, color: colors.ink }]}
+        />
+        <AppText variant="heading" style={styles.unit}>
+          {unit}
+        </AppText>
+      </View>
+      {isRefused ? (
+        <FieldMessage text={describeAllowed(value.measure, unit, wording)} />
+      ) : (
+        <AppText variant="detail" color="muted">
+          {describeRange(value.measure, unit, wording)}
+        </AppText>
+      )}
+      <FieldMessage text={unit === 'mg/dL' && looksLikeMmol(value.text) && t('entry.mmolHint')} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 0, paddingTop: space.xs, paddingBottom: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  input: { flex: 1, minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  unit: { flexShrink: 0 },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { Page } from '../../components/layout/Page';
+import { space } from '../../theme';
+import { BottomBar } from './components/BottomBar';
+import { GraphCard } from './components/graph/GraphCard';
+import { HistoryList } from './components/HistoryList';
+import { MainHeader } from './components/MainHeader';
+import { TopCard } from './components/TopCard';
+
+/** The single home screen. The card, the graph and the history scroll as one list. */
+export function MainScreen() {
+  const overview = (
+    <View style={styles.overview}>
+      <MainHeader />
+      <TopCard />
+      <GraphCard />
+    </View>
+  );
+  return (
+    <Page>
+      <HistoryList header={overview} />
+      <BottomBar />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RecordRow } from '../../../components/records/RecordRow';
+import { Placeholder } from '../../../components/ui/Loaded';
+import { Notice, ReadFailure } from '../../../components/ui/Notice';
+import { useSettings } from '../../../context/profile';
+import { useWording } from '../../../context/wording';
+import { DATA_TYPES, identityOf } from '../../../domain/records';
+import { space } from '../../../theme';
+import { useHistory, type HistoryItem } from '../hooks/useHistory';
+import { BAR_OVERHANG } from './BottomBar';
+import { DayHeading } from './DayHeading';
+
+const keyOf = (item: HistoryItem) => (item.type === 'day' ? item.date : identityOf(item));
+const typeOf = (item: HistoryItem) => item.type;
+const renderItem = ({ item }: { item: HistoryItem }) => (
+  <View style={styles.item}>
+    {item.type === 'day' ? <DayHeading date={item.date} /> : <RecordRow record={item} />}
+  </View>
+);
+
+/** Says whether there is nothing yet, or perhaps only nothing of the chosen types. */
+function EmptyHistory() {
+  const { t } = useWording();
+  const message = useSettings().listTypes.length < DATA_TYPES.length ? 'hiddenList' : 'emptyList';
+  return <Notice glyph={BookOpen} title={t(`main.${message}`)} hint={t(`main.${message}Hint`)} />;
+}
+
+interface HistoryListProps {
+  header: ReactElement;
+}
+
+/** All of the history, read a page at a time as it is scrolled. */
+export function HistoryList({ header }: HistoryListProps) {
+  const history = useHistory();
+  const status = history.isError ? (
+    <ReadFailure onRetry={history.retry} />
+  ) : history.isLoading ? (
+    <Placeholder height={58} />
+  ) : (
+    history.items.length === 0 && <EmptyHistory />
+  );
+
+  return (
+    <FlashList
+      testID="history"
+      data={history.items}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListFooterComponent={<View style={styles.footer}>{status}</View>}
+      onEndReached={history.loadOlder}
+      onEndReachedThreshold={2}
+      // Otherwise a new top row can land off screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: space.lg, paddingTop: 6 },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: BAR_OVERHANG + space.sm },
+});

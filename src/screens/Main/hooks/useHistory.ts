@@ -1,0 +1,39 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useProfile } from '../../../context/profile';
+import { useStorage } from '../../../context/storage';
+import { groupBy } from '../../../domain/collections';
+import { ALL_TIME, type Day } from '../../../domain/days';
+import type { ListedRecord } from '../../../domain/records';
+import { readHistoryPage } from '../../../services/logbook/queries';
+
+export type HistoryItem = ListedRecord | { type: 'day'; date: Day };
+
+/** The list's rows, newest first, each day under its heading. */
+export function useHistory() {
+  const { logbook } = useStorage();
+  const types = useProfile(({ settings }) => settings.listTypes);
+  const query = useInfiniteQuery({
+    queryKey: ['history', types],
+    queryFn: ({ pageParam }) => readHistoryPage(logbook, pageParam, types),
+    initialPageParam: ALL_TIME.to,
+    getNextPageParam: (page) => page.older,
+    placeholderData: keepPreviousData,
+  });
+
+  const pages = query.data?.pages;
+  const items = useMemo(() => {
+    const days = groupBy(pages?.flatMap((page) => page.records) ?? [], (record) => record.date);
+    return [...days].flatMap(([date, records]): HistoryItem[] => [{ type: 'day', date }, ...records]);
+  }, [pages]);
+
+  // A page request must not cancel the refresh that follows a save.
+  const unlessBusy = { cancelRefetch: false };
+  return {
+    items,
+    isLoading: query.isPending,
+    isError: query.isError,
+    retry: query.refetch,
+    loadOlder: () => void (query.hasNextPage && query.fetchNextPage(unlessBusy)),
+  };
+}

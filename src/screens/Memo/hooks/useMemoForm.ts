@@ -1,0 +1,54 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { ask } from '../../../components/flows/ask';
+import { useDeleteRecord } from '../../../components/flows/useDeleteRecord';
+import { useLeave } from '../../../components/flows/useLeave';
+import { useAction } from '../../../context/action';
+import { useStorage } from '../../../context/storage';
+import { showToast } from '../../../context/toasts';
+import { useWording } from '../../../context/wording';
+import type { Day } from '../../../domain/days';
+import type { DayMemo } from '../../../domain/records';
+import { useMemoText } from './useMemoText';
+
+export interface MemoFormProps {
+  date: Day;
+  saved: DayMemo | null;
+  onDateChange(date: Day): void;
+}
+
+/** One date's memo: its text, and saving, deleting or leaving it. */
+export function useMemoForm({ date, saved, onDateChange }: MemoFormProps) {
+  const { t } = useWording();
+  const { change } = useStorage();
+  const { run } = useAction();
+  const deleteRecord = useDeleteRecord();
+  const field = useMemoText(saved?.text ?? '');
+  const text = field.text.trim();
+  const isChanged = text !== (saved?.text ?? '');
+  const { leave } = useLeave(isChanged);
+
+  const save = () =>
+    run(async () => {
+      if (text !== '') {
+        await change((logbook) => logbook.saveMemo(date, text));
+        showToast(t('memo.saved'));
+        leave();
+      } else if (saved && (await deleteRecord(saved))) leave();
+    });
+
+  async function changeDate(next: Day) {
+    if (next === date) return;
+    const mayDiscard =
+      !isChanged ||
+      (await ask({
+        glyph: Calendar,
+        title: t('memo.changeDateTitle'),
+        message: t('memo.changeDateMessage'),
+        cancelLabel: t('leave.stay'),
+        answers: [{ value: true, label: t('leave.discard') }],
+      }));
+    if (mayDiscard) onDateChange(next);
+  }
+
+  return { field, canSave: text !== '' || saved !== null, save, cancel: leave, changeDate };
+}

@@ -1,0 +1,47 @@
+import { useFonts } from 'expo-font';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { OverlayHost } from '../../components/layout/OverlayHost';
+import { useServices } from '../../context/services';
+import { StorageProvider } from '../../context/storage';
+import { fontFiles } from '../../theme';
+import { AppFrame } from './components/AppFrame';
+import { Failure } from './components/Failure';
+import { useLaunch } from './hooks/useLaunch';
+
+/** Holds the splash until the fonts and the logbook are ready, then shows the routes. */
+export function RootLayout() {
+  const { shell } = useServices();
+  const [hasFonts, fontError] = useFonts(fontFiles);
+  const { launch, retry } = useLaunch();
+  const isReady = (hasFonts || fontError !== null) && launch.status !== 'opening';
+
+  useEffect(() => {
+    if (isReady) void hideAsync();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppFrame>
+      {launch.status === 'open' ? (
+        <StorageProvider database={launch.database} logbook={launch.logbook}>
+          <OverlayHost>
+            <Stack screenOptions={{ headerShown: false, presentation: shell.presentation }} />
+          </OverlayHost>
+        </StorageProvider>
+      ) : (
+        <Failure cause={launch.status} onRetry={retry} />
+      )}
+    </AppFrame>
+  );
+}
+
+/** Shown in place of the app when a screen fails to draw. */
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <AppFrame>
+      <Failure cause="crash" onRetry={retry} />
+    </AppFrame>
+  );
+}

@@ -23,7 +23,12 @@ export const TextField = memo(function TextField({ label, style, ...rest }: Text
       keyboardAppearance={scheme}
       returnKeyType="done"
       inputAccessoryViewButtonLabel={t('common.done')}
-      style={[styles.field, surface, { fontFamily, fontWeight, fontSize, color: colors.ink }, style]}
+      style={[
+        styles.field,
+        surface,
+        { fontFamily, fontWeight, fontSize, color: colors.ink, outlineColor: colors.accent },
+        style,
+      ]}
       {...rest}
     />
   );

@@ -16,7 +16,7 @@ import { SlotPicker } from './SlotPicker';
 import { ValuePanel } from './ValuePanel';
 
 /** Below this height, in points at normal text size, a pinned keypad would leave the form no room. */
-const ROOM_TO_PIN = 560;
+const ROOM_TO_PIN = { medication: 760, other: 600 };
 
 interface EntryFormProps {
   params: EntryParams;
@@ -27,8 +27,9 @@ interface EntryFormProps {
 export function EntryForm({ params, editing }: EntryFormProps) {
   const { t } = useWording();
   const { textScale } = useAppearance();
-  const isPinned = useWindowDimensions().height / textScale >= ROOM_TO_PIN;
   const { type } = params;
+  const isPinned =
+    useWindowDimensions().height / textScale >= ROOM_TO_PIN[type === 'medication' ? type : 'other'];
   const { moment, dose, value, ...entry } = useEntry(params, editing);
 
   const numberPad = dose.mode === 'number' && (

@@ -30,6 +30,8 @@ export function ValuePanel({ value, onSubmit }: ValuePanelProps) {
         <TextInput
           aria-label={t('entry.value')}
           value={value.text}
+          placeholder="–"
+          placeholderTextColor={colors.placeholder}
           onChangeText={value.setText}
           onSubmitEditing={onSubmit}
           submitBehavior="submit"

@@ -32,6 +32,7 @@ export function StrokedSeries({ points, x, y, radius, stroke }: SeriesProps<Poin
         d={marksPath(points, x, y, stroke.shape, radius)}
         fill={stroke.hollow ? colors.card : color}
         stroke={stroke.hollow ? color : undefined}
+        strokeWidth={radius / 2.2}
       />
     </G>
   );
@@ -51,7 +52,7 @@ export function GradedSeries({ points, x, y, radius }: SeriesProps<GradedPoint>)
         d={linePath(points, x, y)}
         fill="none"
         stroke={colors[GLUCOSE_STROKE.color]}
-        strokeWidth={radius / 3}
+        strokeWidth={radius ** 2 / 8}
         strokeOpacity={0.6}
         strokeLinejoin="round"
       />

@@ -37,6 +37,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // Together these show the Documents folder, which holds the backups, in the Files app.
+    ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     [
       'expo-splash-screen',
       {

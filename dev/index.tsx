@@ -4,6 +4,7 @@ import { createApp } from '../src/createApp';
 import { routes } from '../src/routes';
 import { databases } from './standIns/databases';
 import { dateTimePicker } from './standIns/dateTimePicker';
+import { files } from './standIns/files';
 import { shell } from './standIns/shell';
 
-registerRootComponent(createApp({ databases, dateTimePicker, shell }, routes));
+registerRootComponent(createApp({ databases, files, dateTimePicker, shell }, routes));

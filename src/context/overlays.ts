@@ -15,18 +15,22 @@ export const [DismissContext, useDismiss] = requiredContext<() => void>('Overlay
 
 let lastId = 0;
 
+/** Puts an overlay on top until the returned function is called. `dismiss` answers the user's going back. */
+export function openOverlay(content: ReactNode, dismiss: () => void): () => void {
+  const id = ++lastId;
+  useOverlays.setState(({ stack }) => ({ stack: [...stack, { id, content, dismiss }] }));
+  return () => useOverlays.setState(({ stack }) => ({ stack: stack.filter((overlay) => overlay.id !== id) }));
+}
+
 /** Shows a sheet or dialog. Resolves with its answer, or with undefined if it is dismissed. */
 export function present<Answer>(
   render: (answer: (value: Answer) => void) => ReactNode,
 ): Promise<Answer | undefined> {
   return new Promise((resolve) => {
-    const id = ++lastId;
-    const close = (value?: Answer) => {
-      useOverlays.setState(({ stack }) => ({ stack: stack.filter((overlay) => overlay.id !== id) }));
+    const close = openOverlay(render(answer), () => answer());
+    function answer(value?: Answer) {
+      close();
       resolve(value);
-    };
-    useOverlays.setState(({ stack }) => ({
-      stack: [...stack, { id, content: render(close), dismiss: () => close() }],
-    }));
+    }
   });
 }

@@ -8,8 +8,15 @@ import { requiredContext } from './required';
 import { showToast } from './toasts';
 import { useWording } from './wording';
 
-interface Storage extends OpenLogbook {
-  /** Runs a write, then brings everything on screen up to date. */
+interface StorageProps extends OpenLogbook {
+  /** Opens the logbook afresh, after its file was closed. */
+  relaunch(): void;
+}
+
+interface Storage extends StorageProps {
+  /** Brings everything on screen up to date. */
+  refresh(): Promise<void>;
+  /** Runs a write, then refreshes. */
   change<T>(write: (logbook: Logbook) => Promise<T>): Promise<T>;
   saveSettings(changes: Partial<Settings>): Promise<void>;
 }
@@ -26,27 +33,32 @@ const LOCAL_READS = {
   structuralSharing: false,
 } as const;
 
-const showSettings = (changes: Partial<Settings>) =>
-  showProfile({ settings: { ...useProfile.getState().settings, ...changes } });
-
-/** Gives screens the open logbook. */
-export function StorageProvider({ database, logbook, children }: PropsWithChildren<OpenLogbook>) {
-  const [client] = useState(() => new QueryClient({ defaultOptions: { queries: LOCAL_READS } }));
-  const [storage] = useState((): Storage => ({
-    database,
-    logbook,
+function createStorage(props: StorageProps, client: QueryClient): Storage {
+  const { logbook } = props;
+  async function refresh() {
+    // This follows a write that is done, so a failure here must not pass for a failure to save.
+    await logbook.readProfile().then(showProfile, () => undefined);
+    void client.invalidateQueries();
+  }
+  return {
+    ...props,
+    refresh,
     async change(write) {
       const result = await write(logbook);
-      // The write is done, so a failure to read back must not be reported as a failure to save.
-      await logbook.readProfile().then(showProfile, () => undefined);
-      void client.invalidateQueries();
+      await refresh();
       return result;
     },
     async saveSettings(changes) {
       await logbook.updateSettings(changes);
-      showSettings(changes);
+      showProfile({ settings: { ...useProfile.getState().settings, ...changes } });
     },
-  }));
+  };
+}
+
+/** Gives screens the open logbook. */
+export function StorageProvider({ children, ...props }: PropsWithChildren<StorageProps>) {
+  const [client] = useState(() => new QueryClient({ defaultOptions: { queries: LOCAL_READS } }));
+  const [storage] = useState(() => createStorage(props, client));
   return (
     <QueryClientProvider client={client}>
       <StorageContext value={storage}>{children}</StorageContext>

@@ -1,5 +1,7 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
 
 /** A local calendar date, `YYYY-MM-DD`. Days compare and sort as plain strings. */
 export type Day = string;
@@ -47,6 +49,15 @@ export const daysBetween = (from: Day, to: Day): number =>
   differenceInCalendarDays(instantOf(to), instantOf(from));
 
 export const periodEnding = (to: Day, days: number): Period => ({ from: shiftDay(to, 1 - days), to });
+
+/** The calendar month that holds the day, or one `offset` months from it. */
+export function monthOf(day: Day, offset = 0): Period {
+  const to = dayOf(endOfMonth(addMonths(instantOf(day), offset)));
+  return { from: `${to.slice(0, 8)}01`, to };
+}
+
+/** `YYYYMMDD`, for file names. */
+export const compactDay = (day: Day): string => day.replaceAll('-', '');
 
 export const singleDay = (day: Day): Period => ({ from: day, to: day });
 

@@ -1,4 +1,4 @@
-import { dayOf, timeOf, type ClockTime, type Day } from './days';
+import { dayOf, timeOf, type ClockTime, type Day, type Period } from './days';
 import { DOSE_SLOTS, GLUCOSE_SLOTS, slotRank, type GlucoseSlot, type Slot } from './slots';
 
 export const READING_TYPES = ['glucose', 'insulin', 'medication', 'weight'] as const;
@@ -85,6 +85,22 @@ export function clockTimeOf(record: Reading | ExtraCheck): ClockTime | null {
   if (record.type === 'extra_glucose') return record.time;
   const created = new Date(record.createdAt);
   return dayOf(created) === record.date ? timeOf(created) : null;
+}
+
+/** How many records there are and, if there are any, the days that they span. */
+export interface Extent {
+  count: number;
+  period?: Period;
+}
+
+export function extentOf(records: readonly { date: Day }[]): Extent {
+  let period: Period | undefined;
+  for (const { date } of records) {
+    period ??= { from: date, to: date };
+    if (date < period.from) period.from = date;
+    if (date > period.to) period.to = date;
+  }
+  return { count: records.length, period };
 }
 
 const TYPE_RANKS = { glucose: 0, extra_glucose: 1, insulin: 2, medication: 3, weight: 4 };

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import { DEFAULT_THRESHOLDS, thresholdsOutOfOrder } from './grades';
 import { fitsMeasure, GLUCOSE_UNITS, MEASURES, WEIGHT_UNITS } from './measures';
-import type { Medication } from './medications';
+import { NAME_LIMIT, type Medication } from './medications';
 import { DATA_TYPES } from './records';
+import { countCharacters } from './text';
 
 export const GRAPH_RANGES = ['1w', '1m', '3m', '6m', '1y'] as const;
 export type GraphRange = (typeof GRAPH_RANGES)[number];
@@ -31,6 +32,9 @@ export const settingsSchema = z
     halfUnitPen: z.boolean(),
     theme: z.enum(THEME_CHOICES),
     textSize: z.literal(TEXT_SIZES),
+    /** Printed on the PDF. It may be empty. */
+    personName: z.string().check(z.refine((name) => countCharacters(name) <= NAME_LIMIT)),
+    largePrint: z.boolean(),
   })
   .check(z.refine((settings) => thresholdsOutOfOrder(settings).length === 0));
 
@@ -46,6 +50,8 @@ export const DEFAULT_SETTINGS: Settings = {
   halfUnitPen: false,
   theme: 'system',
   textSize: 100,
+  personName: '',
+  largePrint: false,
 };
 
 /** All that a logbook holds besides its records. It is small, and every screen needs it. */

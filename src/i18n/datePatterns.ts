@@ -1,5 +1,6 @@
 const MONTH_FIRST = {
   weekday: 'EEE',
+  inMonth: 'EEE d',
   short: 'MMM d',
   shortWithYear: 'MMM d, yyyy',
   long: 'EEEE, MMMM d',

@@ -1,5 +1,5 @@
 // Records and amounts in words, alike wherever they are shown or spoken.
-import { gradeOf, type Grade } from '../domain/grades';
+import { gradeOf, thresholdText, type Grade, type ThresholdKey, type Thresholds } from '../domain/grades';
 import {
   measureOf,
   shownText,
@@ -45,6 +45,15 @@ export interface Amount {
   spoken: string;
 }
 
+export const describeFigure = (type: MeasuredType, stored: number, units: Units, wording: Wording): string =>
+  wording.number(storedText(stored, measureOf(type, units)));
+
+export const describeThreshold = (
+  key: ThresholdKey,
+  settings: Thresholds & Units,
+  wording: Wording,
+): string => wording.number(thresholdText(key, settings[key], settings.glucoseUnit));
+
 /** A stored value in the user's units. Null is a check mark. */
 export function describeAmount(
   type: MeasuredType,
@@ -54,7 +63,7 @@ export function describeAmount(
 ): Amount {
   if (stored === null)
     return { figure: CHECK_MARK, unit: '', text: CHECK_MARK, spoken: wording.t('units.taken') };
-  const figure = wording.number(storedText(stored, measureOf(type, units)));
+  const figure = describeFigure(type, stored, units, wording);
   const unit = unitOf(type, units, wording, stored);
   return { figure, unit: unit.short, text: spaced(figure, unit.short), spoken: spaced(figure, unit.spoken) };
 }

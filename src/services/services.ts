@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 import type { SqlConnection } from './database/connection';
+import type { Files } from './files';
 
 export interface PickerRequest {
   mode: 'date' | 'time';
@@ -33,11 +34,16 @@ export interface Shell {
 export interface DatabaseFiles {
   /** Opens the logbook's file, creating it on first launch. */
   open(): Promise<SqlConnection>;
+  /** A database with no file: empty, or made from a file's bytes. */
+  openInMemory(bytes?: Uint8Array): Promise<SqlConnection>;
+  /** Sets the logbook's closed file aside and puts this one in its place, or rejects and does neither. */
+  replaceDamaged(bytes: Uint8Array): Promise<void>;
 }
 
 /** Everything that depends on where the app runs. The entry point hands it in. */
 export interface Services {
   databases: DatabaseFiles;
+  files: Files;
   dateTimePicker: DateTimePicker;
   shell: Shell;
 }

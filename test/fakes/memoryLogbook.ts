@@ -4,6 +4,7 @@ import {
   compareRecords,
   DATA_TYPES,
   dataTypeOf,
+  extentOf,
   identityOf,
   isReading,
   placeOf,
@@ -94,6 +95,7 @@ export function createMemoryLogbook({
     find: async (ref) => find(ref),
     readPeriod: async (period, types = DATA_TYPES) =>
       within(period, types).sort((a, b) => compareRecords(a, b) || a.id - b.id),
+    extent: async (period) => extentOf(within(period, DATA_TYPES)),
     async recordedDays({ period, types, order, limit }) {
       const days = [...new Set(within(period, types).map((record) => record.date))].sort();
       return (order === 'newest' ? days.reverse() : days).slice(0, limit);

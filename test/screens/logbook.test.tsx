@@ -114,8 +114,10 @@ it('deletes through a row’s screen-reader action', async () => {
 
 it('says when the logbook cannot be opened, and tries again', async () => {
   await renderApp({
-    services: (sql) => ({
-      databases: { open: jest.fn().mockRejectedValueOnce(new Error('locked')).mockResolvedValue(sql) },
+    connection: (sql) => ({
+      ...sql,
+      execAsync: jest.fn(sql.execAsync).mockRejectedValueOnce(new Error('locked')),
+      closeAsync: async () => {},
     }),
   });
   expect(await screen.findByText('Your logbook could not be opened')).toBeOnTheScreen();
@@ -129,7 +131,7 @@ it('shows a failed read as a failure, never as an empty logbook', async () => {
     getAllAsync: (query, params) =>
       query.includes('Reading') ? Promise.reject(new Error('I/O')) : sql.getAllAsync(query, params),
   });
-  await renderApp({ services: (sql) => ({ databases: { open: async () => failing(sql) } }) });
+  await renderApp({ connection: failing });
   expect(await screen.findAllByText('Could not read your records')).toHaveLength(2);
   expect(screen.queryByText('No readings yet')).toBeNull();
 });

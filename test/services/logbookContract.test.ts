@@ -181,6 +181,11 @@ describe.each([
       await logbook.saveReading(weight(day, 70));
     await logbook.saveMemo('2019-05-05', 'long ago');
     await logbook.saveReading(glucose('2099-01-01', 'bedtime', 100));
+    expect(await logbook.extent(ALL_TIME)).toEqual({
+      count: 43,
+      period: { from: '2019-05-05', to: '2099-01-01' },
+    });
+    expect(await logbook.extent(singleDay(DAY))).toEqual({ count: 0 });
     const newestFirst = (await everything()).reverse();
 
     const pages = [await readHistoryPage(logbook, ALL_TIME.to, DATA_TYPES)];

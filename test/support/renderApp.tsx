@@ -4,6 +4,7 @@ import { useOverlays } from '../../src/context/overlays';
 import { hideToast } from '../../src/context/toasts';
 import { createApp } from '../../src/createApp';
 import { shell } from '../../src/services/device/shell';
+import { memoryDevice } from '../fakes/memoryDevice';
 import { openSqlite } from './sqlite';
 
 export const TODAY = '2026-03-14';
@@ -20,7 +21,7 @@ export const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
 export async function renderApp({
   time = '07:30',
   prepare = async (_logbook) => {},
-  services = (_sql) => ({}),
+  connection = (sql) => sql,
 } = {}) {
   jest.useFakeTimers({ now: new Date(`${TODAY}T${time}:00`), doNotFake: ['nextTick', 'setImmediate'] });
   useOverlays.setState({ stack: [] });
@@ -28,19 +29,15 @@ export async function renderApp({
   const { sql, logbook } = await openSqlite();
   await prepare(logbook);
   const openPicker = jest.fn();
+  const { databases, files } = memoryDevice(connection(sql));
   const App = createApp(
-    {
-      databases: { open: async () => sql },
-      dateTimePicker: { kind: 'dialog', open: openPicker },
-      shell,
-      ...services(sql),
-    },
+    { databases, files, dateTimePicker: { kind: 'dialog', open: openPicker }, shell },
     routes,
   );
   render(<App />);
   await settle();
   await settle();
-  return { sql, logbook, openPicker };
+  return { sql, logbook, files, openPicker };
 }
 
 export async function press(name, role = 'button') {

@@ -16,9 +16,10 @@ import { useEntrance } from './useEntrance';
 interface DialogProps {
   title: string;
   glyph?: Glyph;
-  /** They follow Cancel, which is always there. */
+  /** They follow the button that dismisses: Cancel, or Close when there is nothing to choose. */
   buttons: ButtonSpec[];
-  cancelLabel?: string;
+  /** Null leaves that button out. */
+  cancelLabel?: string | null;
   /** Gives the content nearly the whole width, as a calendar needs. */
   wide?: boolean;
 }
@@ -35,7 +36,10 @@ export function Dialog({
   const { t } = useWording();
   const { isLargeText } = useAppearance();
   const { top, bottom } = useSafeAreaInsets();
-  const cancel = { label: cancelLabel ?? t('common.cancel'), onPress: useDismiss() };
+  const cancel = {
+    label: cancelLabel ?? t(buttons.length > 0 ? 'common.cancel' : 'common.close'),
+    onPress: useDismiss(),
+  };
   const entrance = useEntrance(space.md);
   return (
     <OverlayFrame
@@ -54,7 +58,7 @@ export function Dialog({
           )}
           <OverlayTitle title={title} centered />
           {children}
-          <ButtonRow buttons={[cancel, ...buttons]} />
+          <ButtonRow buttons={[cancelLabel !== null && cancel, ...buttons]} />
         </ScrollView>
       </Animated.View>
     </OverlayFrame>

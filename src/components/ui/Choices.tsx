@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppearance } from '../../context/appearance';
 import { radius, space } from '../../theme';
@@ -65,7 +66,36 @@ export function Segments<T extends string | number>({
   );
 }
 
+/** Exclusive choices as wrapping pills, for when they are many or long. Children follow the last. */
+export function Chips<T extends string | number | null>({
+  label,
+  options,
+  value,
+  labelOf,
+  onChange,
+  children,
+}: PropsWithChildren<SegmentsProps<T>>) {
+  const { colors } = useAppearance();
+  const style = [styles.chip, { backgroundColor: colors.neutral }];
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.chips}>
+      {options.map((option) => (
+        <Choice
+          key={option}
+          label={labelOf(option)}
+          chosen={option === value}
+          onPress={() => onChange(option)}
+          style={style}
+        />
+      ))}
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  chip: { paddingHorizontal: space.md, borderRadius: radius.dialog },
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.tile },
   choice: {
     flexGrow: 1,

@@ -8,13 +8,14 @@ import { StorageProvider } from '../../context/storage';
 import { fontFiles } from '../../theme';
 import { AppFrame } from './components/AppFrame';
 import { Failure } from './components/Failure';
+import { Unopened } from './components/Unopened';
 import { useLaunch } from './hooks/useLaunch';
 
 /** Holds the splash until the fonts and the logbook are ready, then shows the routes. */
 export function RootLayout() {
   const { shell } = useServices();
   const [hasFonts, fontError] = useFonts(fontFiles);
-  const { launch, retry } = useLaunch();
+  const { launch, relaunch } = useLaunch();
   const isReady = (hasFonts || fontError !== null) && launch.status !== 'opening';
 
   useEffect(() => {
@@ -25,13 +26,13 @@ export function RootLayout() {
   return (
     <AppFrame>
       {launch.status === 'open' ? (
-        <StorageProvider database={launch.database} logbook={launch.logbook}>
+        <StorageProvider database={launch.database} logbook={launch.logbook} relaunch={relaunch}>
           <OverlayHost>
             <Stack screenOptions={{ headerShown: false, presentation: shell.presentation }} />
           </OverlayHost>
         </StorageProvider>
       ) : (
-        <Failure cause={launch.status} onRetry={retry} />
+        <Unopened cause={launch.status} relaunch={relaunch} />
       )}
     </AppFrame>
   );

@@ -10,26 +10,24 @@ import { Section } from '../../components/ui/Section';
 import { useSettings } from '../../context/profile';
 import { useSettingsChange } from '../../context/storage';
 import { useWording } from '../../context/wording';
-import { thresholdText } from '../../domain/grades';
 import { GLUCOSE_UNITS, WEIGHT_UNITS } from '../../domain/measures';
 import { THEME_CHOICES, type Settings } from '../../domain/settings';
-import { spaced } from '../../i18n/describe';
+import { describeThreshold, spaced } from '../../i18n/describe';
 import { About } from './components/About';
 import { NameList } from './components/NameList';
+import { PersonName } from './components/PersonName';
 
 /** Units, grades, names and looks. Each change is saved as it is made. */
 export function SettingsScreen() {
-  const { t, number } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const settings = useSettings();
   const change = useSettingsChange();
   const bind = <Name extends keyof Settings>(name: Name) => ({
     value: settings[name],
     onChange: (value: Settings[Name]) => change({ [name]: value }),
   });
-  const lowLimit = spaced(
-    number(thresholdText('lowLimit', settings.lowLimit, settings.glucoseUnit)),
-    settings.glucoseUnit,
-  );
+  const lowLimit = spaced(describeThreshold('lowLimit', settings, wording), settings.glucoseUnit);
 
   return (
     <Screen title={t('settings.title')}>
@@ -73,6 +71,7 @@ export function SettingsScreen() {
           {...bind('theme')}
         />
       </Section>
+      <PersonName />
       <About />
     </Screen>
   );

@@ -81,6 +81,8 @@ CREATE TABLE Settings (
   halfUnitPen INTEGER NOT NULL,
   theme TEXT NOT NULL,
   textSize INTEGER NOT NULL,
+  personName TEXT NOT NULL,
+  largePrint INTEGER NOT NULL,
   schemaVersion INTEGER NOT NULL DEFAULT 1
 ) STRICT;
 `;

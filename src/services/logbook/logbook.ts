@@ -2,6 +2,7 @@ import type { Day, Period } from '../../domain/days';
 import type { DoseType, Medication } from '../../domain/medications';
 import type {
   DataType,
+  Extent,
   ExtraCheckDraft,
   LogRecord,
   Reading,
@@ -50,6 +51,7 @@ export interface Logbook {
   find(record: RecordRef): Promise<LogRecord | null>;
   /** Oldest first. Extra checks come with `glucose`. */
   readPeriod(period: Period, types?: readonly DataType[]): Promise<LogRecord[]>;
+  extent(period: Period): Promise<Extent>;
   /** The days that have a record of the given types. */
   recordedDays(query: DayQuery): Promise<Day[]>;
 }

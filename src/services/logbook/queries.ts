@@ -1,5 +1,5 @@
 // Questions that any logbook answers through its plain reads.
-import { ALL_TIME, singleDay, type Day } from '../../domain/days';
+import { ALL_TIME, lengthOf, shiftDay, singleDay, type Day, type Period } from '../../domain/days';
 import {
   isGlucose,
   type DataType,
@@ -8,6 +8,7 @@ import {
   type ListedRecord,
   type LogRecord,
 } from '../../domain/records';
+import type { Progress } from '../database/bulk';
 import type { Logbook } from './logbook';
 
 /** The glucose reading with the greatest date, then slot, whenever it was typed. */
@@ -25,6 +26,26 @@ export async function latestGlucose(logbook: Logbook): Promise<GlucoseRecord | n
 export async function memoOf(logbook: Logbook, date: Day): Promise<DayMemo | null> {
   const found = await logbook.find({ type: 'memo', date });
   return found?.type === 'memo' ? found : null;
+}
+
+const DAYS_PER_STEP = 180;
+
+/** A long period, read in steps so that the screen can show progress between them. */
+export async function readInSteps(
+  logbook: Logbook,
+  period: Period,
+  onProgress?: Progress,
+): Promise<LogRecord[]> {
+  const days = lengthOf(period);
+  const steps: LogRecord[][] = [];
+  for (let start = 0; start < days; start += DAYS_PER_STEP) {
+    const end = Math.min(days, start + DAYS_PER_STEP);
+    steps.push(
+      await logbook.readPeriod({ from: shiftDay(period.from, start), to: shiftDay(period.from, end - 1) }),
+    );
+    onProgress?.(end / days);
+  }
+  return steps.flat();
 }
 
 export interface HistoryPage {

@@ -4,6 +4,7 @@ import {
   DATA_TYPES,
   READING_TYPES,
   type DataType,
+  type Extent,
   type LogRecord,
   type RecordRef,
 } from '../../domain/records';
@@ -35,6 +36,16 @@ export async function readPeriod(
     : [];
   const memos = types.includes('memo') ? await selectMemos(sql, IN_PERIOD, [from, to]) : [];
   return readings.concat(extras, memos).sort(compareRecords);
+}
+
+export async function extent(sql: SqlConnection, period: Period): Promise<Extent> {
+  const tables = ['Reading', 'ExtraCheck', 'DayMemo'];
+  const dates = tables.map((table) => `SELECT date FROM ${table} ${IN_PERIOD}`).join(' UNION ALL ');
+  const [found] = await sql.getAllAsync<{ count: number; first: Day; last: Day }>(
+    `SELECT count(*) AS count, min(date) AS first, max(date) AS last FROM (${dates})`,
+    tables.flatMap(() => [period.from, period.to]),
+  );
+  return found?.count ? { count: found.count, period: { from: found.first, to: found.last } } : { count: 0 };
 }
 
 export async function recordedDays(

@@ -27,6 +27,7 @@ export function createSqliteLogbook(database: Database): Logbook {
     remove: write(writes.remove),
     find: read(reads.find),
     readPeriod: read(reads.readPeriod),
+    extent: read(reads.extent),
     recordedDays: read(reads.recordedDays),
   };
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Cog from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import { Icon, IconDisc } from '../../../components/ui/Icon';
 import type { Glyph } from '../../../components/ui/icons';
 import { Tappable } from '../../../components/ui/Tappable';
 import { useAppearance } from '../../../context/appearance';
+import { useBackupStatus } from '../../../context/backupStatus';
 import { useWording } from '../../../context/wording';
 import { radius, shadows, space } from '../../../theme';
 import { openInputMenu } from './InputMenu';
@@ -22,14 +24,17 @@ interface BarItemProps {
   glyph: Glyph;
   label: string;
   href: string;
+  /** Why the button is marked, if it is. */
+  alert?: string;
 }
 
 /** Opens a screen. These are actions, not tabs, so none looks active. */
-function BarItem({ glyph, label, href }: BarItemProps) {
-  const { isLargeText } = useAppearance();
+function BarItem({ glyph, label, href, alert }: BarItemProps) {
+  const { colors, isLargeText } = useAppearance();
   return (
     <Tappable
       label={label}
+      accessibilityHint={alert}
       onPress={() => router.navigate(href)}
       style={isLargeText ? styles.wideItem : styles.item}
     >
@@ -37,6 +42,16 @@ function BarItem({ glyph, label, href }: BarItemProps) {
       <AppText variant="tab" color="muted">
         {label}
       </AppText>
+      {alert !== undefined && (
+        <View
+          testID="backup-due"
+          style={[
+            styles.dot,
+            { backgroundColor: colors.accent, borderColor: colors.card },
+            isLargeText ? styles.cornerDot : styles.iconDot,
+          ]}
+        />
+      )}
     </Tappable>
   );
 }
@@ -61,6 +76,7 @@ export function BottomBar() {
   const { colors, isLargeText } = useAppearance();
   const { t } = useWording();
   const { bottom } = useSafeAreaInsets();
+  const isBackupDue = useBackupStatus()?.isDue;
   const ground = {
     backgroundColor: colors.card,
     borderTopColor: colors.blushOutline,
@@ -70,6 +86,12 @@ export function BottomBar() {
     <View style={[styles.bar, ground, isLargeText && styles.wrapping]}>
       <BarItem glyph={Sliders} label={t('display.title')} href="/display" />
       {!isLargeText && <InputItem />}
+      <BarItem
+        glyph={Share}
+        label={t('export.title')}
+        href="/export"
+        alert={isBackupDue ? t('backup.due') : undefined}
+      />
       <BarItem glyph={Cog} label={t('settings.title')} href="/settings" />
       {isLargeText && (
         <Button
@@ -90,6 +112,9 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap', paddingHorizontal: space.sm, paddingTop: space.xs },
   item: { flex: 1, justifyContent: 'flex-end', gap: 2 },
   wideItem: { flexGrow: 1, paddingHorizontal: space.sm },
+  dot: { position: 'absolute', top: 4, width: 15, height: 15, borderWidth: 2, borderRadius: radius.pill },
+  iconDot: { left: '50%', marginLeft: 6 },
+  cornerDot: { right: 0 },
   raised: { marginTop: -BAR_OVERHANG },
   disc: { ...shadows.raised, borderRadius: radius.pill },
 });

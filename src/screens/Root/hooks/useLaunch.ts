@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { showProfile } from '../../../context/profile';
 import { useServices } from '../../../context/services';
 import { NewerVersionError } from '../../../services/database/schema';
@@ -17,21 +17,25 @@ async function tryToOpen(databases: DatabaseFiles): Promise<Launch> {
   }
 }
 
-/** Opens the logbook once, and again only when the user retries after a failure. */
+/** The connection outlives the root component, which mounts again after a crash or a restarted activity. */
+const attempts = new WeakMap<DatabaseFiles, Promise<Launch>>();
+
+/** Opens the logbook once. `relaunch` is for after a failure, or after its file was closed and replaced. */
 export function useLaunch() {
   const { databases } = useServices();
   const [launch, setLaunch] = useState<Launch>({ status: 'opening' });
-  const isUnderWay = useRef(false);
 
-  const open = useCallback(() => {
-    if (isUnderWay.current) return;
-    isUnderWay.current = true;
-    void tryToOpen(databases).then((result) => {
-      isUnderWay.current = result.status === 'open';
-      setLaunch(result);
-    });
+  useEffect(() => {
+    if (launch.status !== 'opening') return;
+    const attempt = attempts.get(databases) ?? tryToOpen(databases);
+    attempts.set(databases, attempt);
+    void attempt.then(setLaunch);
+  }, [databases, launch]);
+
+  const relaunch = useCallback(() => {
+    attempts.delete(databases);
+    setLaunch({ status: 'opening' });
   }, [databases]);
 
-  useEffect(open, [open]);
-  return { launch, retry: open };
+  return { launch, relaunch };
 }

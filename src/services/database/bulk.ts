@@ -1,12 +1,14 @@
 import type { Medication } from '../../domain/medications';
 import { isReading, type LogRecord } from '../../domain/records';
-import { placeholders, type SqlConnection, type SqlValue } from './connection';
+import type { SqlConnection } from './connection';
 import { COLUMNS } from './rows';
 
 /** Told how much of a job is done, from 0 to 1. */
 export type Progress = (fraction: number) => void;
 
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 5000;
+
+/** Rows travel as one JSON text: binding each value by itself costs many times what SQLite does with it. */
 
 async function insertRows(
   sql: SqlConnection,
@@ -15,20 +17,11 @@ async function insertRows(
   onInserted?: (count: number) => void,
 ) {
   const columns = COLUMNS[table];
-  const tuple = `(${placeholders(columns.length)})`;
+  const statement = `INSERT INTO ${table} (${columns.join(', ')})
+    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_PER_STATEMENT) as Record<string, SqlValue | boolean>[];
-    const values: SqlValue[] = [];
-    for (const row of batch) {
-      for (const column of columns) {
-        const value = row[column] ?? null;
-        values.push(typeof value === 'boolean' ? Number(value) : value);
-      }
-    }
-    await sql.runAsync(
-      `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${batch.map(() => tuple).join(', ')}`,
-      values,
-    );
+    const batch = rows.slice(start, start + ROWS_PER_STATEMENT) as Record<string, unknown>[];
+    await sql.runAsync(statement, [JSON.stringify(batch.map((row) => columns.map((column) => row[column])))]);
     onInserted?.(batch.length);
   }
 }
@@ -36,7 +29,7 @@ async function insertRows(
 export const insertMedications = (sql: SqlConnection, medications: readonly Medication[]): Promise<void> =>
   insertRows(sql, 'Medication', medications);
 
-/** Inserts many records, hundreds to a statement. The caller holds the transaction. */
+/** Inserts many records, thousands to a statement. The caller holds the transaction. */
 export async function insertRecords(
   sql: SqlConnection,
   records: readonly LogRecord[],

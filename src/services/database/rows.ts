@@ -14,12 +14,19 @@ export const COLUMNS = {
 /** Anything but 0 or 1 is left as it is, for validation to refuse. */
 const fromFlag = (flag: unknown) => (flag === 0 || flag === 1 ? flag === 1 : flag);
 
+/** Rows come back as one JSON text, which is several times quicker than a call into SQLite for each value. */
 function selector<T>(table: keyof typeof COLUMNS, { type, flag }: { type?: string; flag?: string }) {
-  const select = `SELECT ${type ? `'${type}' AS type, ` : ''}${COLUMNS[table].join(', ')} FROM ${table}`;
+  const columns = COLUMNS[table];
+  const select = `SELECT json_group_array(json_array(${columns.join(', ')})) AS json FROM (SELECT * FROM ${table}`;
   return async (sql: SqlConnection, clause = '', params: SqlValue[] = []): Promise<T[]> => {
-    const rows = await sql.getAllAsync<Record<string, unknown>>(`${select} ${clause}`, params);
-    if (flag) for (const row of rows) row[flag] = fromFlag(row[flag]);
-    return rows as T[];
+    const [result] = await sql.getAllAsync<{ json: string }>(`${select} ${clause})`, params);
+    return (JSON.parse(String(result?.json)) as unknown[][]).map((values) => {
+      const row: Record<string, unknown> = type ? { type } : {};
+      columns.forEach(
+        (column, index) => (row[column] = column === flag ? fromFlag(values[index]) : values[index]),
+      );
+      return row as T;
+    });
   };
 }
 

@@ -25,9 +25,10 @@ export function drive(page: Page) {
     rows: page.getByTestId('history').getByTestId('record-row'),
     dialog: page.getByRole('dialog'),
 
-    async pickDate(button: string | RegExp, day: string) {
+    /** Answers the date or time picker that a button opens. */
+    async pick(button: string | RegExp, value: string) {
       await tap(button);
-      await page.locator('input[type=date]').fill(day);
+      await page.locator('input[type=date], input[type=time]').fill(value);
       await tap('Done');
     },
 

@@ -11,14 +11,18 @@ export function useAction() {
   const running = useRef(false);
   const [isBusy, setBusy] = useState(false);
 
-  async function run(action: () => Promise<unknown>, failure: string = t('errors.write')): Promise<void> {
-    if (running.current) return;
+  async function run<T>(
+    action: () => Promise<T>,
+    failure: string = t('errors.write'),
+  ): Promise<T | undefined> {
+    if (running.current) return undefined;
     running.current = true;
     setBusy(true);
     try {
-      await action();
+      return await action();
     } catch (error) {
       showToast(isDiskFull(error) ? t('errors.diskFull') : failure, 'error');
+      return undefined;
     } finally {
       running.current = false;
       setBusy(false);

@@ -2,6 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { dayOf, type Day } from '../domain/days';
 
+import { doseDayAt } from '../domain/slots';
+
 const MINUTE = 60_000;
 
 /** Looks at the clock on each minute and on resume, which also catches a change of time zone. */
@@ -30,3 +32,5 @@ export function useClock<T extends string | boolean>(read: (now: Date) => T): T 
 }
 
 export const useToday = (): Day => useClock(dayOf);
+
+export const useDoseDay = (): Day => useClock(doseDayAt);

@@ -33,6 +33,9 @@ export function instantOf(day: Day, time: ClockTime = '12:00'): Date {
   return new Date(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8), +time.slice(0, 2), +time.slice(3));
 }
 
+/** A time as an instant, on a day that has no clock change anywhere. */
+export const timeOnPlainDay = (time: ClockTime): Date => instantOf('2025-01-15', time);
+
 /** Whether the text names a real date. The answer does not depend on the time zone. */
 export function isDay(text: string): boolean {
   if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;

@@ -1,5 +1,14 @@
-import { dayOf, timeOf, type ClockTime, type Day, type Period } from './days';
-import { DOSE_SLOTS, GLUCOSE_SLOTS, slotRank, type GlucoseSlot, type Slot } from './slots';
+import { dayOf, shiftDay, timeOf, type ClockTime, type Day, type Period } from './days';
+import type { DoseType } from './medications';
+import {
+  DOSE_SLOTS,
+  followedSlot,
+  GLUCOSE_SLOTS,
+  isNight,
+  slotRank,
+  type GlucoseSlot,
+  type Slot,
+} from './slots';
 
 export const READING_TYPES = ['glucose', 'insulin', 'medication', 'weight'] as const;
 export type ReadingType = (typeof READING_TYPES)[number];
@@ -56,18 +65,32 @@ export type Reading = ReadingDraft & Saved;
 export type ExtraCheck = ExtraCheckDraft & Saved;
 export type DayMemo = MemoDraft & Pick<Saved, 'updatedAt'>;
 
-export type RecordDraft = ReadingDraft | ExtraCheckDraft | MemoDraft;
-export type LogRecord = Reading | ExtraCheck | DayMemo;
-export type GlucoseRecord = (Reading & { type: 'glucose'; value: number }) | ExtraCheck;
+/** Any record but a memo. */
+export type Measurement = Reading | ExtraCheck;
+export type MeasurementDraft = ReadingDraft | ExtraCheckDraft;
+export type RecordDraft = MeasurementDraft | MemoDraft;
+export type LogRecord = Measurement | DayMemo;
+export type Dose = Reading & { type: DoseType };
+export type SlotGlucose = Reading & { type: 'glucose'; slot: GlucoseSlot; value: number };
+export type GlucoseRecord = SlotGlucose | ExtraCheck;
 
 /** Enough of a record to find it again. */
-export type RecordRef = Pick<Reading | ExtraCheck, 'type' | 'id'> | Pick<DayMemo, 'type' | 'date'>;
+export type RecordRef = MeasurementRef | Pick<DayMemo, 'type' | 'date'>;
+export type MeasurementRef = Pick<Measurement, 'type' | 'id'>;
 
 /** What a row needs in order to show, edit and delete a record. */
-export type ListedRecord = ((ReadingDraft | ExtraCheckDraft) & Pick<Saved, 'id'>) | MemoDraft;
+export type ListedRecord = (MeasurementDraft & Pick<Saved, 'id'>) | MemoDraft;
 
-export const dataTypeOf = ({ type }: Pick<RecordDraft, 'type'>): DataType =>
-  type === 'extra_glucose' ? 'glucose' : type;
+export const dataTypeOf = <Type extends RecordDraft['type']>({ type }: { type: Type }) =>
+  (type === 'extra_glucose' ? 'glucose' : type) as Exclude<Type, 'extra_glucose'> | 'glucose';
+
+export const isDose = (record: LogRecord): record is Dose =>
+  record.type === 'insulin' || record.type === 'medication';
+
+export const isSlotGlucose = (record: LogRecord): record is SlotGlucose => record.type === 'glucose';
+
+export const glucoseAt = (records: readonly LogRecord[], date: Day, slot: Slot): SlotGlucose | undefined =>
+  records.filter(isSlotGlucose).find((reading) => reading.date === date && reading.slot === slot);
 
 export const isGlucose = (record: LogRecord): record is GlucoseRecord => dataTypeOf(record) === 'glucose';
 
@@ -81,10 +104,23 @@ export const identityOf = (record: RecordRef): string =>
   `${record.type} ${record.type === 'memo' ? record.date : record.id}`;
 
 /** When a reading was taken, if that is known: one logged on a later day has no clock time. */
-export function clockTimeOf(record: Reading | ExtraCheck): ClockTime | null {
+export function clockTimeOf(record: Measurement): ClockTime | null {
   if (record.type === 'extra_glucose') return record.time;
   const created = new Date(record.createdAt);
   return dayOf(created) === record.date ? timeOf(created) : null;
+}
+
+/** A second glucose value for a slot, as an extra check. One taken after midnight belongs to the new day. */
+export function asRetest(
+  { date, slot }: ReadingKey,
+  value: number,
+  time: ClockTime,
+  today: Day,
+): ExtraCheckDraft {
+  const check = { type: 'extra_glucose', time, value } as const;
+  if (slot === 'bedtime' && isNight(time) && date < today)
+    return { ...check, date: shiftDay(date, 1), slot: 'none' };
+  return { ...check, date, slot: followedSlot(time, slot) };
 }
 
 /** How many records there are and, if there are any, the days that they span. */

@@ -1,4 +1,4 @@
-import { shiftDay, type ClockTime, type Day } from './days';
+import { dayOf, shiftDay, timeOf, type ClockTime, type Day } from './days';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner'] as const;
 export const DOSE_SLOTS = [...MEALS, 'bedtime'] as const;
@@ -42,6 +42,8 @@ const RANKS = new Map(Object.keys(STARTS).map((slot, rank) => [slot, rank]));
 
 export const slotRank = (slot: Slot): number => RANKS.get(slot) ?? 0;
 
+export const startOf = (slot: Slot): ClockTime => STARTS[slot];
+
 const lastBegun = <S extends Slot>(slots: readonly S[], time: ClockTime) =>
   slots.findLast((slot) => STARTS[slot] <= time);
 
@@ -57,3 +59,10 @@ export const isAfterMeal = (slot: Slot): boolean => slot.startsWith('after_');
 /** The day that a slot belongs to at a given moment: in the small hours, bedtime means last night. */
 export const dayOfSlot = (slot: Slot, day: Day, time: ClockTime): Day =>
   slot === 'bedtime' && isNight(time) ? shiftDay(day, -1) : day;
+
+/** The day whose doses are being taken: it ends at 04:00, not at midnight. */
+export const doseDayAt = (now: Date): Day => dayOfSlot('bedtime', dayOf(now), timeOf(now));
+
+/** The slot that an extra check follows: the one that it retests, or else that of its time. */
+export const followedSlot = (time: ClockTime, retested?: Slot): GlucoseSlot | 'none' =>
+  GLUCOSE_SLOTS.find((slot) => slot === retested) ?? glucoseSlotAt(time);

@@ -19,3 +19,7 @@ export const singleLine = (text: string): string => text.replace(/\r\n|[\p{Cc}\u
 /** A form for comparing and searching, blind to case, width and spacing. It is never stored. */
 export const folded = (text: string): string =>
   text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+
+/** As `folded`, and blind to the difference between katakana and hiragana too. */
+export const searchable = (text: string): string =>
+  folded(text).replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60));

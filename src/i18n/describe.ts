@@ -8,10 +8,10 @@ import {
   type MeasuredType,
   type Units,
 } from '../domain/measures';
-import { nameOf } from '../domain/medications';
+import { nameOf, type Medication } from '../domain/medications';
 import { dataTypeOf, type RecordDraft } from '../domain/records';
 import type { Profile } from '../domain/settings';
-import type { Slot } from '../domain/slots';
+import { isAfterMeal, type DoseSlot, type GlucoseSlot, type Slot } from '../domain/slots';
 import type { Wording } from './wording';
 
 export const CHECK_MARK = '✓';
@@ -20,6 +20,19 @@ export const spaced = (...parts: (string | undefined)[]): string => parts.filter
 export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 export const slotName = (slot: Slot, { t }: Wording): string => (slot === 'none' ? '' : t(`slots.${slot}`));
+
+/** The two levels of heading over a narrow glucose column: "Lunch", then "before". */
+export const mealHeading = (meal: DoseSlot, { t }: Wording): string =>
+  t(meal === 'bedtime' ? 'shortSlots.bedtime' : `slots.${meal}`);
+export const sideOfMeal = (slot: GlucoseSlot, { t }: Wording): string =>
+  slot === 'bedtime' ? '' : t(isAfterMeal(slot) ? 'shortSlots.after' : 'shortSlots.before');
+
+/** The drug's name, or else the type. */
+export const titleOf = (
+  { type, medicationId = null }: { type: RecordDraft['type']; medicationId?: number | null },
+  medications: readonly Medication[],
+  { t }: Wording,
+): string => nameOf(medications, medicationId) ?? t(`types.${type}`);
 
 export function unitOf(
   type: MeasuredType,
@@ -85,7 +98,6 @@ export function describeAllowed(measure: Measure, unit: string, wording: Wording
 }
 
 export interface RecordWords {
-  /** The drug's name, or else the type. */
   title: string;
   /** The slot or clock time. Empty for a weight or a memo. */
   when: string;
@@ -98,9 +110,7 @@ export function describeRecord(
   { settings, medications }: Profile,
   wording: Wording,
 ): RecordWords {
-  const { t } = wording;
-  const title =
-    ('medicationId' in record && nameOf(medications, record.medicationId)) || t(`types.${record.type}`);
+  const title = titleOf(record, medications, wording);
   if (record.type === 'memo') {
     return {
       title,

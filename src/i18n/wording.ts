@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import { format } from 'date-fns/format';
 import { createInstance, type TFunction } from 'i18next';
-import { instantOf, shiftDay, type ClockTime, type Day, type Period } from '../domain/days';
+import { instantOf, shiftDay, timeOnPlainDay, type ClockTime, type Day, type Period } from '../domain/days';
 import { datePatterns, type DateStyle } from './datePatterns';
 import { en } from './en';
 
@@ -57,8 +57,7 @@ export function createWording(locale: Locale): Wording {
         to: day(to, 'shortWithYear'),
       });
     },
-    // Any day without a clock change serves to carry the time.
-    time: (time) => format(instantOf('2001-01-15', time), locale.uses24Hours ? 'HH:mm' : 'h:mm a'),
+    time: (time) => format(timeOnPlainDay(time), locale.uses24Hours ? 'HH:mm' : 'h:mm a'),
     list: (parts) => parts.filter(Boolean).join(separator),
   };
 }

@@ -30,7 +30,7 @@ test.describe('with 30 days of records', () => {
     await app.choose('Last month');
     await expect(app.control('To: Sat, Feb 28, 2026')).toBeVisible();
     await expect(page.getByTestId('export-count')).toHaveText(/^17\d records$/);
-    await app.pickDate(/^To:/, '2026-01-10');
+    await app.pick(/^To:/, '2026-01-10');
     await expect(app.control('From: Sat, Jan 10, 2026')).toBeVisible();
     await expect(page.getByText('No data in this period')).toBeVisible();
     for (const name of ['Create PDF', 'E-mail CSV', 'Share CSV'])

@@ -23,9 +23,9 @@ test('a memo is reached from Edit, follows its date, and is deleted by saving it
   await app.tap('Save');
   await expect(app.control('Memo')).toContainText('散歩');
   await app.tap('Cancel', 'Input', 'Memo');
-  await app.pickDate(/^Date/, '2026-03-01');
+  await app.pick(/^Date/, '2026-03-01');
   await expect(app.field('Memo')).toHaveValue('');
-  await app.pickDate(/^Date/, '2026-03-20');
+  await app.pick(/^Date/, '2026-03-20');
   await expect(app.field('Memo')).toHaveValue('散歩');
   await app.field('Memo').fill('');
   await app.tap('Save', 'Delete');

@@ -1,4 +1,4 @@
-import { includesDay } from '../../src/domain/days';
+import { includesDay, periodEnding, shiftDay } from '../../src/domain/days';
 import { additionProblem, findByName, renameProblem } from '../../src/domain/medications';
 import {
   compareRecords,
@@ -37,25 +37,26 @@ export function createMemoryLogbook({
 
   function put(draft, ...replaced) {
     const now = new Date().toISOString();
-    const { id = nextId(records), createdAt = now } = replaced.find(Boolean) ?? {};
+    const old = replaced.find(Boolean);
+    const [id, createdAt] = [old?.type === draft.type ? old.id : nextId(records), old?.createdAt ?? now];
     const record = recordSchema.parse({ ...draft, id, createdAt, updatedAt: now });
     records = [...records.filter((other) => !replaced.includes(other)), record];
   }
 
-  function edited(type, id) {
-    if (id === undefined) return undefined;
-    demand(find({ type, id }));
-    return find({ type, id });
+  function edited(ref) {
+    demand(!ref || find(ref));
+    return ref && find(ref);
   }
 
-  function saveReading(draft, { editingId, replace } = {}) {
+  function saveReading(draft, { editing, replace } = {}) {
     const existing = occupant(draft);
-    if (existing && existing.id !== editingId && !replace) return { status: 'occupied', existing };
+    if (existing && existing !== (editing && find(editing)) && !replace)
+      return { status: 'occupied', existing };
     demand(
       draft.medicationId === null ||
         medications.some(({ id, kind }) => id === draft.medicationId && kind === draft.type),
     );
-    put(draft, edited(draft.type, editingId), existing);
+    put(draft, edited(editing), existing);
     updateMedication(draft.medicationId, { lastMode: draft.checked ? 'check' : 'number' });
     return { status: 'saved' };
   }
@@ -87,12 +88,31 @@ export function createMemoryLogbook({
     countDoses: async (type, id) =>
       records.filter((record) => record.type === type && record.medicationId === id).length,
     saveReading: async (draft, options) => saveReading(draft, options),
-    saveExtraCheck: async (draft, editingId) => put(draft, edited(draft.type, editingId)),
+    async addReadings(drafts) {
+      const before = [records, medications];
+      try {
+        for (const draft of drafts) demand((saveReading(draft).existing ?? draft).value === draft.value);
+      } catch (error) {
+        [records, medications] = before;
+        throw error;
+      }
+    },
+    saveExtraCheck: async (draft, editing) => put(draft, edited(editing)),
     saveMemo: async (date, text) => put({ type: 'memo', date, text }, find({ type: 'memo', date })),
     async remove(ref) {
       records = records.filter((record) => identityOf(record) !== identityOf(ref));
     },
     find: async (ref) => find(ref),
+    previous: async (place) =>
+      within(periodEnding(shiftDay(place.date, -1), 364), [place.type])
+        .sort(compareRecords)
+        .findLast((record) => placeOf({ ...record, date: place.date }) === placeOf(place)) ?? null,
+    latestDoses: async (ids, limit) =>
+      records
+        .filter((record) => ids.includes(record.medicationId))
+        .sort(compareRecords)
+        .reverse()
+        .slice(0, limit),
     readPeriod: async (period, types = DATA_TYPES) =>
       within(period, types).sort((a, b) => compareRecords(a, b) || a.id - b.id),
     extent: async (period) => extentOf(within(period, DATA_TYPES)),

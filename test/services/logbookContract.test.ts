@@ -1,7 +1,7 @@
 import { ALL_TIME, daysOf, singleDay } from '../../src/domain/days';
 import { DATA_TYPES } from '../../src/domain/records';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
-import { latestGlucose, readHistoryPage } from '../../src/services/logbook/queries';
+import { latestGlucose, readHistoryPage, search } from '../../src/services/logbook/queries';
 import { createMemoryLogbook } from '../fakes/memoryLogbook';
 import { extra, glucose, insulin, memo, pill, weight } from '../support/records';
 import { openSqlite } from '../support/sqlite';
@@ -23,6 +23,54 @@ describe.each([
     expect(await everything()).toEqual([]);
     expect(await latestGlucose(logbook)).toBeNull();
     expect(await logbook.readProfile()).toEqual({ settings: DEFAULT_SETTINGS, medications: [] });
+  });
+
+  it('adds a set of doses whole or not at all, and only once', async () => {
+    const set = [insulin(DAY, 'lunch', 4), insulin(DAY, 'dinner', 6)];
+    await expect(logbook.addReadings([...set, insulin(DAY, 'bedtime', 101)])).rejects.toBeDefined();
+    expect(await everything()).toEqual([]);
+    await logbook.addReadings(set);
+    await logbook.addReadings(set);
+    await expect(
+      logbook.addReadings([insulin(DAY, 'bedtime', 9), insulin(DAY, 'lunch', 5)]),
+    ).rejects.toBeDefined();
+    expect(await everything()).toMatchObject(set);
+  });
+
+  it('moves a value between a slot and an extra check, keeping when it was made', async () => {
+    await logbook.saveExtraCheck(extra(DAY, '03:00', 52));
+    await logbook.saveReading(glucose(DAY, 'bedtime', 100));
+    const [check] = await everything();
+    const draft = glucose(DAY, 'bedtime', 52);
+    expect(await logbook.saveReading(draft, { editing: check })).toMatchObject({ status: 'occupied' });
+    await logbook.saveReading(draft, { editing: check, replace: true });
+    expect(await everything()).toMatchObject([{ ...draft, createdAt: check.createdAt }]);
+    const [moved] = await everything();
+    await expect(logbook.saveExtraCheck(extra(DAY, '25:00', 52), moved)).rejects.toBeDefined();
+    await logbook.saveExtraCheck(extra(DAY, '03:05', 52), moved);
+    expect(await everything()).toMatchObject([extra(DAY, '03:05', 52)]);
+  });
+
+  it('finds the previous value of the same slot and drug only', async () => {
+    const id = await logbook.addMedication('insulin', 'Long');
+    const wanted = insulin('2026-03-01', 'bedtime', 14, id);
+    await logbook.addReadings([
+      wanted,
+      insulin('2026-03-13', 'bedtime', 2),
+      insulin('2026-03-13', 'lunch', 3, id),
+      { ...wanted, date: DAY },
+    ]);
+    expect(await logbook.previous({ ...wanted, date: DAY })).toMatchObject(wanted);
+    expect(await logbook.previous(wanted)).toBeNull();
+  });
+
+  it('searches memos and names, blind to case, width and kana', async () => {
+    const dose = pill('2026-03-13', 'lunch', await logbook.addMedication('medication', 'メトホルミン'));
+    await logbook.saveReading(dose);
+    await logbook.saveMemo(DAY, 'ﾒﾄﾎﾙﾐﾝ忘れ ＰＩＺＺＡ');
+    expect(await search(logbook, 'めとほる', 9)).toMatchObject([{ type: 'memo' }, dose]);
+    expect(await search(logbook, 'pizza　忘', 9)).toMatchObject([{ type: 'memo' }]);
+    expect(await search(logbook, '_', 9)).toEqual([]);
   });
 
   it('returns records in the order of the day, whatever order they were typed in', async () => {
@@ -65,21 +113,25 @@ describe.each([
     await logbook.saveReading(glucose(DAY, 'after_lunch', 150));
     const [moved, existing] = await everything();
     const draft = glucose(DAY, 'after_lunch', 100);
-    expect(await logbook.saveReading(draft, { editingId: moved.id })).toEqual({
+    expect(await logbook.saveReading(draft, { editing: moved })).toEqual({
       status: 'occupied',
       existing,
     });
     await expect(
-      logbook.saveReading({ ...draft, value: 700 }, { editingId: moved.id, replace: true }),
+      logbook.saveReading({ ...draft, value: 700 }, { editing: moved, replace: true }),
     ).rejects.toBeDefined();
     expect(await everything()).toEqual([moved, existing]);
-    await logbook.saveReading(draft, { editingId: moved.id, replace: true });
+    await logbook.saveReading(draft, { editing: moved, replace: true });
     expect(await everything()).toMatchObject([{ ...draft, id: moved.id }]);
   });
 
   it('does not pretend to save an edit of a record that is gone', async () => {
-    await expect(logbook.saveReading(glucose(DAY, 'bedtime', 100), { editingId: 9 })).rejects.toBeDefined();
-    await expect(logbook.saveExtraCheck(extra(DAY, '03:00', 100), 9)).rejects.toBeDefined();
+    await expect(
+      logbook.saveReading(glucose(DAY, 'bedtime', 100), { editing: { type: 'glucose', id: 9 } }),
+    ).rejects.toBeDefined();
+    await expect(
+      logbook.saveExtraCheck(extra(DAY, '03:00', 100), { type: 'extra_glucose', id: 9 }),
+    ).rejects.toBeDefined();
   });
 
   it.each([

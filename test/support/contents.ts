@@ -28,3 +28,11 @@ export async function backupOf(contents, tampering = '') {
   await copy.execAsync(tampering);
   return copy.serializeAsync();
 }
+
+/** Fills the app in the browser with the contents, as a user would, and ends on Main. */
+export async function restoreLogbook(app, contents) {
+  await app.tap('Export');
+  await app.give('Restore database', { name: 'backup.sqlite', bytes: await backupOf(contents) });
+  await app.tap('Restore');
+  await app.control('Sevenpoint', 'heading').waitFor();
+}

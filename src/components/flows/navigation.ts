@@ -1,14 +1,31 @@
 import { router } from 'expo-router';
-import type { RecordRef } from '../../domain/records';
+import { jumpTo, returnToToday } from '../../context/browsing';
+import type { Day } from '../../domain/days';
+import type { Measurement, RecordRef } from '../../domain/records';
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
 
-export const goHome = (): void => router.dismissTo('/');
+export function goHome(): void {
+  returnToToday();
+  router.dismissTo('/');
+}
+
+/** Returns to Main, with its list and graph ending on the day. */
+export function showDay(day: Day): void {
+  jumpTo(day);
+  router.dismissTo('/');
+}
+
+export function openEntry(
+  params: Pick<Measurement, 'type'> & Partial<Pick<Measurement, 'id' | 'date' | 'slot'>>,
+): void {
+  router.navigate({ pathname: '/entry', params });
+}
 
 export function editRecord(record: RecordRef): void {
   if (record.type === 'memo') router.navigate({ pathname: '/memo', params: { date: record.date } });
-  else router.navigate({ pathname: '/entry', params: { type: record.type, id: record.id } });
+  else openEntry({ type: record.type, id: record.id });
 }

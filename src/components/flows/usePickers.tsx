@@ -4,7 +4,7 @@ import { useAppearance } from '../../context/appearance';
 import { present } from '../../context/overlays';
 import { useServices } from '../../context/services';
 import { useWording } from '../../context/wording';
-import { dayOf, instantOf, isDay, type Day } from '../../domain/days';
+import { dayOf, instantOf, isDay, timeOf, timeOnPlainDay, type ClockTime, type Day } from '../../domain/days';
 import type { InlinePickerProps, PickerRequest } from '../../services/services';
 import { Dialog } from '../layout/Dialog';
 import { FieldMessage } from '../ui/FieldMessage';
@@ -38,26 +38,28 @@ function PickerDialog({ Picker, label, request, onDone }: PickerDialogProps) {
   );
 }
 
-/** Opens the system's pickers. `onPicked` is not called when the user backs out. */
+/** Opens the system's pickers. Each resolves with undefined when the user backs out. */
 export function usePickers() {
   const { dateTimePicker: picker } = useServices();
   const { t } = useWording();
   const { run } = useAction();
 
-  const pick = (label: string, request: PickerRequest, onPicked: (value: Date) => void) =>
+  const pick = (label: string, request: PickerRequest, read: (picked: Date) => string) =>
     run(async () => {
       const picked = await (picker.kind === 'dialog'
         ? picker.open(request)
         : present<Date>((answer) => (
             <PickerDialog Picker={picker.Picker} label={label} request={request} onDone={answer} />
           )));
-      if (picked) onPicked(picked);
+      return picked ? read(picked) : undefined;
     }, t('errors.picker'));
 
   return {
-    pickDay(label: string, day: Day, onPicked: (day: Day) => void) {
+    pickTime: (label: string, time: ClockTime): Promise<ClockTime | undefined> =>
+      pick(label, { mode: 'time', value: timeOnPlainDay(time) }, timeOf),
+    pickDay(label: string, day: Day): Promise<Day | undefined> {
       const maximum = instantOf(dayOf(new Date()), '23:59');
-      void pick(label, { mode: 'date', value: instantOf(day), maximum }, (picked) => onPicked(dayOf(picked)));
+      return pick(label, { mode: 'date', value: instantOf(day), maximum }, dayOf);
     },
   };
 }

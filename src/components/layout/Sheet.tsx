@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { withTiming } from 'react-native-reanimated';
@@ -17,10 +17,13 @@ const DRAG_TO_CLOSE = 80;
 
 interface SheetProps {
   title: string;
+  /** Stays in sight above the scrolling content. */
+  pinned?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A panel that rises from the bottom. Dragging its head down closes it. */
-export function Sheet({ title, children }: PropsWithChildren<SheetProps>) {
+export function Sheet({ title, pinned, scrollRef, children }: PropsWithChildren<SheetProps>) {
   const { colors } = useAppearance();
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
@@ -44,7 +47,9 @@ export function Sheet({ title, children }: PropsWithChildren<SheetProps>) {
             </View>
           </View>
         </GestureDetector>
+        {pinned && <View style={styles.pinned}>{pinned}</View>}
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
         >
@@ -72,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
   },
+  pinned: { paddingHorizontal: space.xl, paddingBottom: space.xs },
   content: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.xs },
 });

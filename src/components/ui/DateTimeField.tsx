@@ -1,9 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../context/clock';
 import { useWording } from '../../context/wording';
-import type { Day } from '../../domain/days';
+import type { ClockTime, Day } from '../../domain/days';
 import { radius, space } from '../../theme';
 import { usePickers } from '../flows/usePickers';
 import { AppText } from './AppText';
@@ -16,16 +17,17 @@ interface PickerFieldProps {
   glyph: Glyph;
   label: string;
   text: string;
-  onPress(): void;
+  pick(): Promise<string | undefined>;
+  onChange(value: string): void;
 }
 
 /** A tinted field that opens a picker. */
-function PickerField({ glyph, label, text, onPress }: PickerFieldProps) {
+function PickerField({ glyph, label, text, pick, onChange }: PickerFieldProps) {
   const { t } = useWording();
   return (
     <Tappable
       label={t('common.labelled', { label, value: text })}
-      onPress={onPress}
+      onPress={() => pick().then((picked) => picked && onChange(picked))}
       style={[styles.field, useSurface('field')]}
     >
       <Icon glyph={glyph} color="ink" />
@@ -50,12 +52,35 @@ export function DateField({ label, value, onChange }: FieldProps<Day>) {
   const near = nearDay(value, useToday());
   const text = near ? list([near, day(value, 'short')]) : day(value, 'full');
   return (
-    <PickerField glyph={Calendar} label={label} text={text} onPress={() => pickDay(label, value, onChange)} />
+    <PickerField
+      glyph={Calendar}
+      label={label}
+      text={text}
+      pick={() => pickDay(label, value)}
+      onChange={onChange}
+    />
+  );
+}
+
+/** A clock time. */
+export function TimeField({ label, value, onChange }: FieldProps<ClockTime>) {
+  const { time } = useWording();
+  const { pickTime } = usePickers();
+  return (
+    <PickerField
+      glyph={Clock}
+      label={label}
+      text={time(value)}
+      pick={() => pickTime(label, value)}
+      onChange={onChange}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   field: {
+    flexGrow: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     gap: space.sm,
     minHeight: 48,

@@ -24,11 +24,9 @@ export function NumberField({ label, unit, text, onChange }: NumberFieldProps) {
         selectTextOnFocus
         style={[styles.input, { width: 24 + 48 * textScale }]}
       />
-      {unit !== '' && (
-        <AppText variant="detail" color="muted">
-          {unit}
-        </AppText>
-      )}
+      <AppText variant="detail" color="muted" style={{ minWidth: 34 * textScale }}>
+        {unit}
+      </AppText>
     </View>
   );
 }

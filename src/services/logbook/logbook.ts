@@ -5,15 +5,17 @@ import type {
   Extent,
   ExtraCheckDraft,
   LogRecord,
+  MeasurementRef,
   Reading,
   ReadingDraft,
+  ReadingKey,
   RecordRef,
 } from '../../domain/records';
 import type { Profile, Settings } from '../../domain/settings';
 
 export interface SaveOptions {
-  /** The reading that is being edited, and perhaps moved. */
-  editingId?: number;
+  /** The record that is being edited. It may move, also between a slot and an extra check. */
+  editing?: MeasurementRef;
   /** Whether another reading in the same place may be overwritten. */
   replace?: boolean;
 }
@@ -44,11 +46,17 @@ export interface Logbook {
 
   /** Replacing keeps the old reading's id and createdAt; editing keeps the edited one's. */
   saveReading(draft: ReadingDraft, options?: SaveOptions): Promise<SaveOutcome>;
-  saveExtraCheck(draft: ExtraCheckDraft, editingId?: number): Promise<void>;
+  /** Adds all or none. One that is there already is passed over; a place that holds another value rejects. */
+  addReadings(drafts: readonly ReadingDraft[]): Promise<void>;
+  saveExtraCheck(draft: ExtraCheckDraft, editing?: MeasurementRef): Promise<void>;
   saveMemo(date: Day, text: string): Promise<void>;
   remove(record: RecordRef): Promise<void>;
 
   find(record: RecordRef): Promise<LogRecord | null>;
+  /** The same type, slot and drug on the nearest earlier day, at most a year before. */
+  previous(place: ReadingKey): Promise<Reading | null>;
+  /** The newest doses of the given drugs. */
+  latestDoses(medicationIds: readonly number[], limit: number): Promise<Reading[]>;
   /** Oldest first. Extra checks come with `glucose`. */
   readPeriod(period: Period, types?: readonly DataType[]): Promise<LogRecord[]>;
   extent(period: Period): Promise<Extent>;

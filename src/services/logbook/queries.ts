@@ -1,6 +1,7 @@
 // Questions that any logbook answers through its plain reads.
 import { ALL_TIME, lengthOf, shiftDay, singleDay, type Day, type Period } from '../../domain/days';
 import {
+  compareRecords,
   isGlucose,
   type DataType,
   type DayMemo,
@@ -8,6 +9,7 @@ import {
   type ListedRecord,
   type LogRecord,
 } from '../../domain/records';
+import { searchable } from '../../domain/text';
 import type { Progress } from '../database/bulk';
 import type { Logbook } from './logbook';
 
@@ -26,6 +28,21 @@ export async function latestGlucose(logbook: Logbook): Promise<GlucoseRecord | n
 export async function memoOf(logbook: Logbook, date: Day): Promise<DayMemo | null> {
   const found = await logbook.find({ type: 'memo', date });
   return found?.type === 'memo' ? found : null;
+}
+
+/** The newest memos, and doses by name, that hold every word of the query. SQLite cannot fold Japanese. */
+export async function search(logbook: Logbook, query: string, limit: number): Promise<LogRecord[]> {
+  const words = searchable(query).split(' ');
+  const isMatch = (text: string) => words.every((word) => searchable(text).includes(word));
+  const ids = (await logbook.readProfile()).medications
+    .filter(({ name }) => isMatch(name))
+    .map(({ id }) => id);
+  const memos = (await logbook.readPeriod(ALL_TIME, ['memo'])).filter(
+    (memo) => memo.type === 'memo' && isMatch(memo.text),
+  );
+  return [...memos, ...(await logbook.latestDoses(ids, limit))]
+    .sort((a, b) => compareRecords(b, a))
+    .slice(0, limit);
 }
 
 const DAYS_PER_STEP = 180;

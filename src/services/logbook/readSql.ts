@@ -1,4 +1,4 @@
-import type { Day, Period } from '../../domain/days';
+import { shiftDay, type Day, type Period } from '../../domain/days';
 import {
   compareRecords,
   DATA_TYPES,
@@ -6,6 +6,8 @@ import {
   type DataType,
   type Extent,
   type LogRecord,
+  type Reading,
+  type ReadingKey,
   type RecordRef,
 } from '../../domain/records';
 import { placeholders, type SqlConnection } from '../database/connection';
@@ -22,6 +24,24 @@ export async function find(sql: SqlConnection, record: RecordRef): Promise<LogRe
 }
 
 const IN_PERIOD = 'WHERE date BETWEEN ? AND ?';
+
+export async function previous(
+  sql: SqlConnection,
+  { date, type, slot, medicationId }: ReadingKey,
+): Promise<Reading | null> {
+  const [found] = await selectReadings(
+    sql,
+    `${IN_PERIOD} AND type = ? AND slot = ? AND medicationId IS ? ORDER BY date DESC LIMIT 1`,
+    [shiftDay(date, -364), shiftDay(date, -1), type, slot, medicationId],
+  );
+  return found ?? null;
+}
+
+export const latestDoses = (sql: SqlConnection, ids: readonly number[], limit: number): Promise<Reading[]> =>
+  selectReadings(sql, `WHERE medicationId IN (${placeholders(ids.length)}) ORDER BY date DESC LIMIT ?`, [
+    ...ids,
+    limit,
+  ]);
 
 export async function readPeriod(
   sql: SqlConnection,

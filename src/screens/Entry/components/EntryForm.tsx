@@ -1,13 +1,14 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../../components/layout/Screen';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { DateField } from '../../../components/ui/DateTimeField';
+import { DateField, TimeField } from '../../../components/ui/DateTimeField';
 import { FieldMessage } from '../../../components/ui/FieldMessage';
 import { useAppearance } from '../../../context/appearance';
 import { useWording } from '../../../context/wording';
-import type { Reading } from '../../../domain/records';
+import type { Measurement } from '../../../domain/records';
 import type { EntryParams } from '../entryParams';
 import { useEntry } from '../hooks/useEntry';
+import { usePreviousValue } from '../hooks/usePreviousValue';
 import { DoseModePicker } from './DoseModePicker';
 import { Keypad } from './Keypad';
 import { MemoRow } from './MemoRow';
@@ -20,21 +21,21 @@ const ROOM_TO_PIN = { medication: 760, other: 600 };
 
 interface EntryFormProps {
   params: EntryParams;
-  editing?: Reading;
+  editing?: Measurement;
 }
 
 /** The fields of one record, over the keypad and Save. */
 export function EntryForm({ params, editing }: EntryFormProps) {
   const { t } = useWording();
   const { textScale } = useAppearance();
-  const { type } = params;
+  const { type, moment, dose, value, ...entry } = useEntry(params, editing);
   const isPinned =
     useWindowDimensions().height / textScale >= ROOM_TO_PIN[type === 'medication' ? type : 'other'];
-  const { moment, dose, value, ...entry } = useEntry(params, editing);
+  const previous = usePreviousValue(entry.place);
 
   const numberPad = dose.mode === 'number' && (
     <>
-      <ValuePanel value={value} onSubmit={entry.save} />
+      <ValuePanel value={value} previous={previous} onSubmit={entry.save} />
       <Keypad onKey={value.press} onErase={value.erase} />
     </>
   );
@@ -44,6 +45,11 @@ export function EntryForm({ params, editing }: EntryFormProps) {
       <ButtonRow
         buttons={[
           { label: t('common.cancel'), onPress: entry.cancel },
+          moment.hasNext && {
+            label: t('entry.saveAndNext'),
+            disabled: !entry.canSave,
+            onPress: entry.saveAndNext,
+          },
           { label: t('common.save'), primary: true, disabled: !entry.canSave, onPress: entry.save },
         ]}
       />
@@ -51,8 +57,13 @@ export function EntryForm({ params, editing }: EntryFormProps) {
   );
 
   return (
-    <Screen title={t(`types.${type}`)} footer={footer}>
-      <DateField label={t('common.date')} value={moment.date} onChange={moment.setDate} />
+    <Screen title={t(`types.${moment.extraCheck ? 'extra_glucose' : type}`)} footer={footer}>
+      <View style={styles.moment}>
+        <DateField label={t('common.date')} value={moment.date} onChange={moment.setDate} />
+        {moment.extraCheck && (
+          <TimeField label={t('common.time')} value={moment.extraCheck.time} onChange={moment.setTime} />
+        )}
+      </View>
       {type !== 'weight' && <SlotPicker type={type} value={moment.slot} onChange={moment.setSlot} />}
       {(type === 'insulin' || type === 'medication') && <NamePicker kind={type} dose={dose} />}
       {type === 'medication' && <DoseModePicker dose={dose} />}
@@ -62,3 +73,7 @@ export function EntryForm({ params, editing }: EntryFormProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  moment: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

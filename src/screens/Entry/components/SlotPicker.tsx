@@ -7,28 +7,32 @@ import { GLUCOSE_SLOTS_BY_MEAL, type Slot } from '../../../domain/slots';
 import { slotName } from '../../../i18n/describe';
 import { radius, space } from '../../../theme';
 
+/** "Other time" fills the grid's eighth cell, under bedtime. */
+const GLUCOSE_COLUMNS = GLUCOSE_SLOTS_BY_MEAL.map(({ meal, slots }): Slot[] =>
+  meal === 'bedtime' ? [...slots, 'none'] : slots,
+);
+
 interface SlotPickerProps {
   type: ReadingType;
   value: Slot;
   onChange(slot: Slot): void;
 }
 
-/** Glucose's seven slots as a before-and-after grid by meal, or the four dose slots in a row. */
+/** Glucose's slots as a before-and-after grid by meal, or the four dose slots in a row. */
 export function SlotPicker({ type, value, onChange }: SlotPickerProps) {
   const { colors, isLargeText } = useAppearance();
   const wording = useWording();
   const label = wording.t('entry.slot');
-  const labelOf = (slot: Slot) => slotName(slot, wording);
+  const labelOf = (slot: Slot) => slotName(slot, wording) || wording.t('entry.otherTime');
 
   if (type !== 'glucose' || isLargeText) {
-    return (
-      <Segments label={label} options={SLOTS_OF[type]} value={value} labelOf={labelOf} onChange={onChange} />
-    );
+    const options = type === 'glucose' ? GLUCOSE_COLUMNS.flat() : SLOTS_OF[type];
+    return <Segments label={label} options={options} value={value} labelOf={labelOf} onChange={onChange} />;
   }
   return (
     <View role="radiogroup" aria-label={label} style={[styles.grid, { backgroundColor: colors.neutral }]}>
-      {GLUCOSE_SLOTS_BY_MEAL.map(({ meal, slots }) => (
-        <View key={meal} style={styles.meal}>
+      {GLUCOSE_COLUMNS.map((slots) => (
+        <View key={slots[0]} style={styles.meal}>
           {slots.map((slot) => (
             <Choice
               key={slot}

@@ -3,29 +3,29 @@ import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { FieldMessage } from '../../../components/ui/FieldMessage';
 import { useAppearance } from '../../../context/appearance';
-import { useSettings } from '../../../context/profile';
+
 import { useWording } from '../../../context/wording';
 import { looksLikeMmol } from '../../../domain/typedNumber';
-import { describeAllowed, describeRange, unitOf } from '../../../i18n/describe';
+import { describeRange, dotted } from '../../../i18n/describe';
 import { space } from '../../../theme';
 import type { EntryValue } from '../hooks/useEntryValue';
 
 interface ValuePanelProps {
   value: EntryValue;
+  previous: string | undefined;
   onSubmit(): void;
 }
 
 /** The number, its unit and its range. It is a real input, so hardware keys and paste work too. */
-export function ValuePanel({ value, onSubmit }: ValuePanelProps) {
+export function ValuePanel({ value, previous, onSubmit }: ValuePanelProps) {
   const { colors, typography } = useAppearance();
   const wording = useWording();
   const { t } = wording;
-  const unit = unitOf(value.type, useSettings(), wording).short;
-  const isRefused = value.number.status === 'invalid';
+  const { unit, error } = value;
   const { fontFamily, fontSize } = typography.entry.style;
 
   return (
-    <Card surface={isRefused ? 'chosen' : 'blush'} style={styles.panel}>
+    <Card surface={error ? 'chosen' : 'blush'} style={styles.panel}>
       <View style={styles.line}>
         <TextInput
           aria-label={t('entry.value')}
@@ -48,11 +48,11 @@ export function ValuePanel({ value, onSubmit }: ValuePanelProps) {
           {unit}
         </AppText>
       </View>
-      {isRefused ? (
-        <FieldMessage text={describeAllowed(value.measure, unit, wording)} />
+      {error ? (
+        <FieldMessage text={error} />
       ) : (
         <AppText variant="detail" color="muted">
-          {describeRange(value.measure, unit, wording)}
+          {dotted(describeRange(value.measure, unit, wording), previous)}
         </AppText>
       )}
       <FieldMessage text={unit === 'mg/dL' && looksLikeMmol(value.text) && t('entry.mmolHint')} />

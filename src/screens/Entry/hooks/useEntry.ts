@@ -1,43 +1,66 @@
 import { useDeleteRecord } from '../../../components/flows/useDeleteRecord';
 import { useLeave } from '../../../components/flows/useLeave';
 import { useAction } from '../../../context/action';
-import { placeOf, type Reading, type ReadingDraft } from '../../../domain/records';
+import { dataTypeOf, type Measurement, type MeasurementDraft } from '../../../domain/records';
 import type { EntryParams } from '../entryParams';
 import { useEntryDose } from './useEntryDose';
 import { useEntryMoment } from './useEntryMoment';
 import { useEntryValue } from './useEntryValue';
 import { useSaveDraft } from './useSaveDraft';
 
+const matches = (draft: MeasurementDraft | undefined, saved: Measurement) =>
+  draft !== undefined &&
+  Object.entries(draft).every(([name, value]) => saved[name as keyof Measurement] === value);
+
 /** The Entry form: its fields, the record that they make, and saving it. */
-export function useEntry({ type }: EntryParams, editing: Reading | undefined) {
-  const moment = useEntryMoment(type, editing);
-  const dose = useEntryDose(type, editing);
+export function useEntry(params: EntryParams, editing: Measurement | undefined) {
+  const type = dataTypeOf(params);
+  const moment = useEntryMoment(type, params, editing);
+  const dose = useEntryDose(type, editing?.type === 'extra_glucose' ? undefined : editing);
   const value = useEntryValue(type, editing?.value ?? null);
   const { run } = useAction();
   const saveDraft = useSaveDraft(editing);
   const deleteRecord = useDeleteRecord();
 
-  function buildDraft(): ReadingDraft | undefined {
-    if (dose.medicationId === undefined) return undefined;
-    const place = { type, date: moment.date, slot: moment.slot, medicationId: dose.medicationId };
-    if (dose.mode === 'check') return dose.isChecked ? { ...place, value: null, checked: true } : undefined;
-    return value.number.status === 'valid'
-      ? { ...place, value: value.number.stored, checked: false }
-      : undefined;
+  const { date, slot, extraCheck } = moment;
+  const { medicationId } = dose;
+  const place = extraCheck || medicationId === undefined ? undefined : { type, date, slot, medicationId };
+
+  function buildDraft(): MeasurementDraft | undefined {
+    if (dose.mode === 'check')
+      return place && dose.isChecked ? { ...place, value: null, checked: true } : undefined;
+    if (value.number.status !== 'valid') return undefined;
+    if (extraCheck) return { type: 'extra_glucose', date, ...extraCheck, value: value.number.stored };
+    return place && { ...place, value: value.number.stored, checked: false };
   }
 
   const draft = buildDraft();
   const isDeletion = editing !== undefined && dose.mode === 'check' && !dose.isChecked;
-  const isUnchanged = editing
-    ? draft?.value === editing.value && placeOf(draft) === placeOf(editing)
-    : value.text === '';
-  const { leave, hasLeft } = useLeave(!isUnchanged);
+  const { leave, hasLeft } = useLeave(editing ? !matches(draft, editing) : value.text !== '');
 
-  const save = () =>
+  const saveThen = (next: () => void) => () =>
     run(async () => {
       if (hasLeft()) return;
-      if (await (isDeletion ? deleteRecord(editing) : draft && saveDraft(draft))) leave();
+      if (await (isDeletion ? deleteRecord(editing) : draft && saveDraft(draft))) next();
     });
 
-  return { moment, dose, value, isDeletion, canSave: draft !== undefined || isDeletion, save, cancel: leave };
+  function startNext() {
+    moment.advance();
+    value.setText('');
+    // Left ticked, a double tap would log the next slot's dose as well.
+    dose.setChecked(false);
+  }
+
+  return {
+    type,
+    place,
+    moment,
+    dose,
+    value,
+    isDeletion,
+    canSave: draft !== undefined || isDeletion,
+    save: saveThen(leave),
+    saveAndNext: saveThen(startNext),
+    cancel: leave,
+  };
 }

@@ -1,20 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RecordRow } from '../../../components/records/RecordRow';
 import { Placeholder } from '../../../components/ui/Loaded';
 import { Notice, ReadFailure } from '../../../components/ui/Notice';
 import { useSettings } from '../../../context/profile';
 import { useWording } from '../../../context/wording';
-import { DATA_TYPES, identityOf } from '../../../domain/records';
+import { ALL_TIME, type Day } from '../../../domain/days';
+import { DATA_TYPES } from '../../../domain/records';
 import { space } from '../../../theme';
 import { useHistory, type HistoryItem } from '../hooks/useHistory';
 import { BAR_OVERHANG } from './BottomBar';
 import { DayHeading } from './DayHeading';
 
-const keyOf = (item: HistoryItem) => (item.type === 'day' ? item.date : identityOf(item));
-const typeOf = (item: HistoryItem) => item.type;
+// Keyed by record, a new top row would be mounted last, and so be the last that keys and screen readers reach.
+const keyOf = (_item: HistoryItem, index: number) => String(index);
 const renderItem = ({ item }: { item: HistoryItem }) => (
   <View style={styles.item}>
     {item.type === 'day' ? <DayHeading date={item.date} /> : <RecordRow record={item} />}
@@ -22,33 +23,39 @@ const renderItem = ({ item }: { item: HistoryItem }) => (
 );
 
 /** Says whether there is nothing yet, or perhaps only nothing of the chosen types. */
-function EmptyHistory() {
+function EmptyHistory({ isPast }: { isPast: boolean }) {
   const { t } = useWording();
-  const message = useSettings().listTypes.length < DATA_TYPES.length ? 'hiddenList' : 'emptyList';
+  const message =
+    useSettings().listTypes.length < DATA_TYPES.length ? 'hiddenList' : isPast ? 'earlyList' : 'emptyList';
   return <Notice glyph={BookOpen} title={t(`main.${message}`)} hint={t(`main.${message}Hint`)} />;
 }
 
 interface HistoryListProps {
   header: ReactElement;
+  /** The newest day to list, if not all are. */
+  end: Day | null;
 }
 
 /** All of the history, read a page at a time as it is scrolled. */
-export function HistoryList({ header }: HistoryListProps) {
-  const history = useHistory();
+export function HistoryList({ header, end }: HistoryListProps) {
+  const history = useHistory(end ?? ALL_TIME.to);
+  const list = useRef<FlashListRef<HistoryItem>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [end]);
   const status = history.isError ? (
     <ReadFailure onRetry={history.retry} />
   ) : history.isLoading ? (
     <Placeholder height={58} />
   ) : (
-    history.items.length === 0 && <EmptyHistory />
+    history.items.length === 0 && <EmptyHistory isPast={end !== null} />
   );
 
   return (
     <FlashList
+      ref={list}
       testID="history"
       data={history.items}
       keyExtractor={keyOf}
-      getItemType={typeOf}
+
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListFooterComponent={<View style={styles.footer}>{status}</View>}

@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { ReadFailure } from '../../../components/ui/Notice';
 import { useAppearance } from '../../../context/appearance';
+import { useSettings } from '../../../context/profile';
 import { useRead } from '../../../context/storage';
 import { useWording } from '../../../context/wording';
+import { gradeOf } from '../../../domain/grades';
 import { latestGlucose } from '../../../services/logbook/queries';
 import { gradients, radius, space } from '../../../theme';
 import { HeroReading } from './HeroReading';
+import { LowFollowUp } from './LowFollowUp';
 import { UnitOffer } from './UnitOffer';
 
 /** The hero card: the latest glucose reading, whatever Display shows or hides. */
@@ -15,10 +18,12 @@ export function TopCard() {
   const { t } = useWording();
   const { colors } = useAppearance();
   const { data: latest, isError, refetch } = useRead(['latest'], latestGlucose);
+  const settings = useSettings();
+  const isLow = latest && gradeOf(latest.value, latest.slot, settings) === 'low';
   if (isError) return <ReadFailure onRetry={refetch} />;
   return (
     <>
-      <LinearGradient testID="top-card" {...gradients.deep} style={styles.card}>
+      <LinearGradient testID="top-card" {...gradients[isLow ? 'low' : 'deep']} style={styles.card}>
         {latest === undefined && (
           <View style={[styles.placeholder, { backgroundColor: colors.onFillFaint }]} />
         )}
@@ -28,6 +33,7 @@ export function TopCard() {
           </AppText>
         )}
         {latest && <HeroReading record={latest} />}
+        {isLow && <LowFollowUp low={latest} />}
       </LinearGradient>
       {latest === null && <UnitOffer />}
     </>

@@ -3,20 +3,20 @@ import { useMemo } from 'react';
 import { useProfile } from '../../../context/profile';
 import { useStorage } from '../../../context/storage';
 import { groupBy } from '../../../domain/collections';
-import { ALL_TIME, type Day } from '../../../domain/days';
+import type { Day } from '../../../domain/days';
 import type { ListedRecord } from '../../../domain/records';
 import { readHistoryPage } from '../../../services/logbook/queries';
 
 export type HistoryItem = ListedRecord | { type: 'day'; date: Day };
 
 /** The list's rows, newest first, each day under its heading. */
-export function useHistory() {
+export function useHistory(end: Day) {
   const { logbook } = useStorage();
   const types = useProfile(({ settings }) => settings.listTypes);
   const query = useInfiniteQuery({
-    queryKey: ['history', types],
+    queryKey: ['history', end, types],
     queryFn: ({ pageParam }) => readHistoryPage(logbook, pageParam, types),
-    initialPageParam: ALL_TIME.to,
+    initialPageParam: end,
     getNextPageParam: (page) => page.older,
     placeholderData: keepPreviousData,
   });

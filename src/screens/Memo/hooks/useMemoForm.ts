@@ -3,6 +3,7 @@ import { ask } from '../../../components/flows/ask';
 import { useDeleteRecord } from '../../../components/flows/useDeleteRecord';
 import { useLeave } from '../../../components/flows/useLeave';
 import { useAction } from '../../../context/action';
+import { reveal } from '../../../context/browsing';
 import { useStorage } from '../../../context/storage';
 import { showToast } from '../../../context/toasts';
 import { useWording } from '../../../context/wording';
@@ -31,6 +32,7 @@ export function useMemoForm({ date, saved, onDateChange }: MemoFormProps) {
     run(async () => {
       if (text !== '') {
         await change((logbook) => logbook.saveMemo(date, text));
+        reveal(date);
         showToast(t('memo.saved'));
         leave();
       } else if (saved && (await deleteRecord(saved))) leave();

@@ -1,0 +1,84 @@
+import { useRef, useState } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { openEntry } from '../../../../components/flows/navigation';
+import { Sheet } from '../../../../components/layout/Sheet';
+import { AppText } from '../../../../components/ui/AppText';
+import { ButtonRow } from '../../../../components/ui/ButtonRow';
+import { Segments } from '../../../../components/ui/Choices';
+import { Loaded } from '../../../../components/ui/Loaded';
+import { present, useDismiss } from '../../../../context/overlays';
+import { useProfile } from '../../../../context/profile';
+import { useRead } from '../../../../context/storage';
+import { useWording } from '../../../../context/wording';
+import { dayOf, shiftDay, timeOf } from '../../../../domain/days';
+import { DOSE_TYPES } from '../../../../domain/medications';
+import { doseDayAt, doseSlotAt } from '../../../../domain/slots';
+import { dosesOn, learningPeriod } from '../../../../domain/usualDoses';
+import { SlotDosesCard } from './SlotDosesCard';
+
+/** Answers "did I take it?" for today and yesterday, and logs a slot's usual doses in one tap. */
+function DosesSheet({ opened }: { opened: Date }) {
+  const { t, nearDay } = useWording();
+  const { medications } = useProfile();
+  const dismiss = useDismiss();
+  const today = dayOf(opened);
+  const [day, setDay] = useState(doseDayAt(opened));
+  const isCatchingUp = day !== doseDayAt(opened);
+  const read = useRead(
+    ['doseHistory', day],
+    async (logbook) => ({ day, records: await logbook.readPeriod(learningPeriod(day), DOSE_TYPES) }),
+    { keepLast: true },
+  );
+
+  const scroller = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
+  function scrollOnceTo({ nativeEvent }: LayoutChangeEvent) {
+    if (!hasScrolled.current) scroller.current?.scrollTo({ y: nativeEvent.layout.y - 4, animated: false });
+    hasScrolled.current = true;
+  }
+
+  const dayChoice = (
+    <Segments
+      label={t('common.date')}
+      options={[shiftDay(today, -1), today]}
+      value={day}
+      labelOf={(date) => nearDay(date, today) ?? date}
+      onChange={setDay}
+    />
+  );
+  const otherDoses = DOSE_TYPES.map((type) => ({
+    label: t(`doses.other.${type}`),
+    small: true,
+    onPress() {
+      dismiss();
+      openEntry({ type, date: day });
+    },
+  }));
+
+  return (
+    <Sheet title={t('doses.title')} pinned={dayChoice} scrollRef={scroller}>
+      <Loaded read={read} height={320}>
+        {(shown) =>
+          dosesOn(shown.day, shown.records, medications).map((doses) => {
+            const isCurrent = !isCatchingUp && doses.slot === doseSlotAt(timeOf(opened));
+            return (
+              <SlotDosesCard
+                key={shown.day + doses.slot}
+                {...doses}
+                isCurrent={isCurrent}
+                onLayout={isCurrent ? scrollOnceTo : undefined}
+                onLogged={() => isCatchingUp || dismiss()}
+              />
+            );
+          })
+        }
+      </Loaded>
+      <AppText variant="detail" color="muted">
+        {t('doses.source')}
+      </AppText>
+      <ButtonRow buttons={otherDoses} />
+    </Sheet>
+  );
+}
+
+export const openDoses = (): void => void present(() => <DosesSheet opened={new Date()} />);

@@ -34,3 +34,7 @@ export function present<Answer>(
     }
   });
 }
+
+export function dismissOverlays(): void {
+  for (const overlay of useOverlays.getState().stack) overlay.dismiss();
+}

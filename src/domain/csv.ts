@@ -4,7 +4,7 @@ import { groupBy } from './collections';
 import { compactDay, type Period } from './days';
 import { measureOf, storedText, type Units } from './measures';
 import { nameOf } from './medications';
-import type { RecordDraft } from './records';
+import { memoIn, type RecordDraft } from './records';
 import type { Profile } from './settings';
 
 const BOM = '\uFEFF';
@@ -17,7 +17,7 @@ const NEEDS_GUARD = /^[=+\-@＝＋－＠\t\r']/;
 const guarded = (text: string) => (NEEDS_GUARD.test(text) ? `'${text}` : text);
 
 function rowsOfDay(records: RecordDraft[], { settings, medications }: Profile): string[][] {
-  const memo = guarded(records.find((record) => record.type === 'memo')?.text ?? '');
+  const memo = guarded(memoIn(records));
   return records.flatMap((record) => {
     const { date, type } = record;
     if (type === 'memo') return records.length === 1 ? [[date, 'none', type, '', '', 'false', memo]] : [];

@@ -97,6 +97,10 @@ export const isGlucose = (record: LogRecord): record is GlucoseRecord => dataTyp
 export const isReading = (record: LogRecord): record is Reading =>
   record.type !== 'memo' && record.type !== 'extra_glucose';
 
+/** The text of the memo among one day's records. */
+export const memoIn = (day: readonly RecordDraft[]): string =>
+  day.find((record) => record.type === 'memo')?.text ?? '';
+
 export const placeOf = (key: ReadingKey): string =>
   `${key.date} ${key.type} ${key.slot} ${key.medicationId ?? 0}`;
 

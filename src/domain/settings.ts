@@ -35,6 +35,7 @@ export const settingsSchema = z
     /** Printed on the PDF. It may be empty. */
     personName: z.string().check(z.refine((name) => countCharacters(name) <= NAME_LIMIT)),
     largePrint: z.boolean(),
+    summaryPage: z.boolean(),
   })
   .check(z.refine((settings) => thresholdsOutOfOrder(settings).length === 0));
 
@@ -52,6 +53,7 @@ export const DEFAULT_SETTINGS: Settings = {
   textSize: 100,
   personName: '',
   largePrint: false,
+  summaryPage: true,
 };
 
 /** All that a logbook holds besides its records. It is small, and every screen needs it. */

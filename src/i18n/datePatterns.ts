@@ -1,6 +1,7 @@
 const MONTH_FIRST = {
   weekday: 'EEE',
   inMonth: 'EEE d',
+  month: 'MMMM yyyy',
   short: 'MMM d',
   shortWithYear: 'MMM d, yyyy',
   long: 'EEEE, MMMM d',

@@ -26,6 +26,8 @@ const light = {
   fair: '#8E6900',
   poor: '#872229',
   low: '#4D1E74',
+  /** The milder of the two low bands. For fills only. */
+  mildLow: '#9C6BD0',
 };
 
 export type Palette = typeof light;
@@ -53,6 +55,7 @@ const dark: Palette = {
   fair: '#FFDB70',
   poor: '#FA5A48',
   low: '#BA68FA',
+  mildLow: '#E2C6FB',
 };
 
 export const palettes = { light, dark };

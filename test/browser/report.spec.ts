@@ -50,7 +50,8 @@ async function print(page, drafts, { period = MARCH, settings = {}, medications 
     reportHtml({
       records,
       period,
-      profile: profileWith(settings, medications),
+      earlier: [],
+      profile: profileWith({ summaryPage: false, ...settings }, medications),
       wording: english,
       setup: CHROMIUM_PAGE,
     }),
@@ -151,3 +152,25 @@ test('a year is a page to a month', async ({ page }) => {
     await print(page, records, { period: { from: '2026-01-01', to: '2026-12-31' }, medications }),
   ).toHaveLength(12);
 });
+
+for (const [name, settings] of [
+  ['normal', {}],
+  ['large', { largePrint: true, glucoseUnit: 'mmol/L' }],
+]) {
+  const { records, medications } = sampleLogbook(MARCH.to, 31, 3);
+  for (const [logbook, drafts, names] of [
+    ['a lifelike month', records, medications],
+    ['a month of lows', daysOf(MARCH).flatMap(fullDay), NAMES],
+    ['one reading', [glucose(MARCH.to, 'bedtime', 120)], NAMES],
+  ]) {
+    test(`the summary of ${logbook} is one more page in ${name} print`, async ({ page }) => {
+      const without = await print(page, drafts, { settings, medications: names });
+      const pages = await print(page, drafts, {
+        settings: { ...settings, summaryPage: true },
+        medications: names,
+      });
+      expect(pages).toHaveLength(without.length + 1);
+      expect(pages.at(-1).text).toMatch(/^Summary.*Day profile.*own limits.*Lows/);
+    });
+  }
+}

@@ -53,6 +53,7 @@ export const anySettings = fc
     listTypes: fc.shuffledSubarray([...DATA_TYPES]),
     halfUnitPen: fc.boolean(),
     largePrint: fc.boolean(),
+    summaryPage: fc.boolean(),
     theme: oneOf(THEME_CHOICES),
     textSize: oneOf(TEXT_SIZES),
     personName: anyText(30),

@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 import { openLogbook } from '../../src/services/logbook/open';
 
-const engine = initSqlJs();
+const engine = initSqlJs({ useOldExtensionFunctions: false });
 
 /** Real SQLite in memory, behind the calls that the app makes on expo-sqlite. */
 export async function connect(bytes?: Uint8Array) {

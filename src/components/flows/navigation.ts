@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { jumpTo, returnToToday } from '../../context/browsing';
+import { dismissOverlays } from '../../context/overlays';
 import type { Day } from '../../domain/days';
 import type { Measurement, RecordRef } from '../../domain/records';
 
@@ -22,6 +23,7 @@ export function showDay(day: Day): void {
 export function openEntry(
   params: Pick<Measurement, 'type'> & Partial<Pick<Measurement, 'id' | 'date' | 'slot'>>,
 ): void {
+  dismissOverlays();
   router.navigate({ pathname: '/entry', params });
 }
 

@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { dismissOverlays } from '../../context/overlays';
 import { useStorage } from '../../context/storage';
 import { showToast } from '../../context/toasts';
 import { useWording } from '../../context/wording';
@@ -20,6 +21,8 @@ export function useDeleteRecord(): (record: ListedRecord) => Promise<boolean> {
     });
     if (!isConfirmed) return false;
     await change((logbook) => logbook.remove(record));
+    // A sheet that lists the record would go on showing it.
+    dismissOverlays();
     showToast(t('remove.done'), 'info');
     return true;
   };

@@ -11,19 +11,23 @@ import { Page } from './Page';
 
 interface ScreenProps {
   title: string;
+  /** Stands at the end of the header. */
+  action?: ReactNode;
+  /** The index of a child that stays at the top once it is scrolled there. */
+  stickyChild?: number;
   /** Stays in sight under the scrolling content, and above the keyboard. */
   footer?: ReactNode;
 }
 
 /** A screen opened from Main: a header with a way back, scrolling content and a pinned foot. */
-export function Screen({ title, footer, children }: PropsWithChildren<ScreenProps>) {
+export function Screen({ title, action, stickyChild, footer, children }: PropsWithChildren<ScreenProps>) {
   const { t } = useWording();
   const insets = useSafeAreaInsets();
   const bottom = { paddingBottom: Math.max(insets.bottom, space.md) };
   return (
     <Page>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.fill}>
-        <View style={styles.header}>
+        <View style={[styles.header, action !== undefined && styles.wrapping]}>
           <IconButton
             primary
             glyph={ChevronLeft}
@@ -31,12 +35,14 @@ export function Screen({ title, footer, children }: PropsWithChildren<ScreenProp
             onPress={goBack}
             style={styles.back}
           />
-          <AppText role="heading" variant="title" color="heading">
+          <AppText role="heading" variant="title" color="heading" style={styles.title}>
             {title}
           </AppText>
+          {action}
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={stickyChild === undefined ? undefined : [stickyChild]}
           contentContainerStyle={[styles.content, !footer && bottom]}
         >
           {children}
@@ -56,6 +62,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: space.xs },
+  title: { flexGrow: 1 },
   back: { borderRadius: radius.tile },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },

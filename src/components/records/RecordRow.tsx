@@ -6,7 +6,7 @@ import { useProfile } from '../../context/profile';
 import { useWording } from '../../context/wording';
 import { memoPreview } from '../../domain/memo';
 import type { ListedRecord } from '../../domain/records';
-import type { DateStyle } from '../../i18n/datePatterns';
+
 import { describeRecord, dotted } from '../../i18n/describe';
 import { radius, space } from '../../theme';
 import { AppText } from '../ui/AppText';
@@ -19,11 +19,10 @@ import { useRecordActions } from './useRecordActions';
 
 interface RecordRowProps {
   record: ListedRecord;
-  dateStyle?: DateStyle;
 }
 
 /** One record in a list. A tap edits it, and a long press offers Edit and Delete. */
-export const RecordRow = memo(function RecordRow({ record, dateStyle = 'short' }: RecordRowProps) {
+export const RecordRow = memo(function RecordRow({ record }: RecordRowProps) {
   const { isLargeText } = useAppearance();
   const wording = useWording();
   const { t } = wording;
@@ -31,7 +30,7 @@ export const RecordRow = memo(function RecordRow({ record, dateStyle = 'short' }
   const longPress = Gesture.LongPress().runOnJS(true).minDuration(450).onStart(offerMenu);
 
   const { title, when, amount, grade } = describeRecord(record, useProfile(), wording);
-  const date = wording.day(record.date, dateStyle);
+  const date = wording.day(record.date, 'short');
   const isMemo = record.type === 'memo';
 
   return (

@@ -41,6 +41,17 @@ export function SectionBlock({ children }: PropsWithChildren) {
   return <View style={styles.block}>{children}</View>;
 }
 
+/** A line of explanation inside a section. */
+export function SectionNote({ text }: { text: string }) {
+  return (
+    <SectionBlock>
+      <AppText variant="detail" color="muted">
+        {text}
+      </AppText>
+    </SectionBlock>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   band: {

@@ -7,6 +7,7 @@ import { Card } from './Card';
 export interface Tile {
   label: string;
   figure: string;
+  unit?: string;
   note?: string;
   isHighlighted?: boolean;
 }
@@ -20,7 +21,7 @@ export function Tiles({ tiles }: TilesProps) {
   const { isLargeText } = useAppearance();
   return (
     <View style={styles.grid}>
-      {tiles.map(({ label, figure, note, isHighlighted }) => (
+      {tiles.map(({ label, figure, unit, note, isHighlighted }) => (
         <Card
           key={label}
           testID="tile"
@@ -31,7 +32,10 @@ export function Tiles({ tiles }: TilesProps) {
           <AppText variant="label" color="muted">
             {label}
           </AppText>
-          <AppText variant="figure">{figure}</AppText>
+          <AppText variant="figure">
+            {figure}
+            {unit !== undefined && <AppText variant="detail" color="muted">{` ${unit}`}</AppText>}
+          </AppText>
           {note !== undefined && (
             <AppText variant="detail" color="muted">
               {note}

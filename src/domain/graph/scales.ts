@@ -1,4 +1,5 @@
 import { roundTo } from '../measures';
+import { highest, lowest } from '../stats/arithmetic';
 
 export type Span = [start: number, end: number];
 export type Scale = (value: number) => number;
@@ -17,10 +18,9 @@ const TICK_STEPS = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000];
 
 /** An axis that holds every value, never clamping one, with at most `maxTicks` round ticks. */
 export function fitAxis(values: readonly number[], minSpan: number, maxTicks: number): ValueAxis {
-  const lowest = values.reduce((a, b) => Math.min(a, b));
-  const highest = values.reduce((a, b) => Math.max(a, b));
-  const margin = Math.max((minSpan - (highest - lowest)) / 2, (highest - lowest) * 0.06);
-  const domain: Span = [Math.max(0, lowest - margin), highest + margin];
+  const [low, high] = [lowest(values), highest(values)];
+  const margin = Math.max((minSpan - (high - low)) / 2, (high - low) * 0.06);
+  const domain: Span = [Math.max(0, low - margin), high + margin];
   const countAt = (step: number) => Math.floor(domain[1] / step) - Math.ceil(domain[0] / step) + 1;
   const step = TICK_STEPS.find((candidate) => countAt(candidate) <= maxTicks) ?? domain[1];
   const first = Math.ceil(domain[0] / step);

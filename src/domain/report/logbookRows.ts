@@ -7,6 +7,7 @@ import { gradeOf, type Grade } from '../grades';
 import { DOSE_TYPES, nameOf, type DoseType } from '../medications';
 import {
   isReading,
+  memoIn,
   SLOTS_OF,
   READING_TYPES,
   type ExtraCheck,
@@ -113,7 +114,7 @@ export function logbookRows(
       cells: VALUE_COLUMNS.map(({ type, slot }) =>
         readings.filter((reading) => reading.type === type && reading.slot === slot).map(entryOf),
       ),
-      memo: day.find((record) => record.type === 'memo')?.text ?? '',
+      memo: memoIn(day),
       extras:
         extras.length === 0
           ? ''

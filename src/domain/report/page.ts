@@ -3,6 +3,8 @@ export const A4 = { width: 595, height: 842 };
 export const MARGIN = 28;
 export const PAGE_WIDTH = A4.width - 2 * MARGIN;
 export const LINE_HEIGHT = 1.17;
+/** The size of legends and notes, against the body text. */
+export const FINE_PRINT = 0.85;
 /** The size of a drug's letter or a grade's sign, against the number beside it. */
 export const MARK_SIZE = 0.82;
 

@@ -1,22 +1,22 @@
 import { describeThreshold, dotted } from '../../i18n/describe';
 import type { Wording } from '../../i18n/wording';
 import { sumOf } from '../collections';
-import type { Period } from '../days';
+
 import { DOSE_TYPES } from '../medications';
-import type { LogRecord } from '../records';
 import type { Profile, Settings } from '../settings';
+import { trendsOf, type TrendsInput } from '../stats/trends';
 import { markup, type Html } from './html';
 import { drugCodes, logbookRows, type DrugCode } from './logbookRows';
 import { logbookTable, tableHead } from './logbookTable';
-import { LINE_HEIGHT, PAGE_WIDTH, usableHeight, type PageSetup } from './page';
+import { FINE_PRINT, usableHeight, type PageSetup } from './page';
 import { styleSheet } from './styles';
+import { summaryPage } from './summaryPage';
 import { layOutTable, paginate } from './tableLayout';
-import { linesOf } from './textSize';
+import { heightOf } from './textSize';
 
-export interface ReportInput {
-  /** Oldest first. */
-  records: LogRecord[];
-  period: Period;
+const TITLE_HEIGHT = 22;
+
+export interface ReportInput extends TrendsInput {
   profile: Profile;
   wording: Wording;
   setup: PageSetup;
@@ -40,7 +40,7 @@ function legendLines(codes: DrugCode[], settings: Settings, wording: Wording): s
   return [signs, ...drugs];
 }
 
-function logbookPages({ records, period, profile, wording, setup }: ReportInput, subtitle: string): Html[] {
+function logbookPages({ records, period, profile, wording }: ReportInput, room: number): Html[] {
   const fontSize = fontSizeOf(profile.settings);
   const codes = drugCodes(records, profile, wording);
   const rows = logbookRows(records, period, codes, profile, wording);
@@ -49,14 +49,10 @@ function logbookPages({ records, period, profile, wording, setup }: ReportInput,
   const legend = legendLines(codes, profile.settings, wording);
   const footer = markup`<footer>${legend.map((line) => markup`<p>${line}</p>`)}</footer>`;
 
-  // What the style sheet gives the title, the three rows of headings and the legend.
-  const heightOf = (text: string, size: number) => linesOf(text, PAGE_WIDTH / size) * size * LINE_HEIGHT;
+  // What the style sheet gives the three rows of headings and the legend.
   const frame =
-    38 +
-    heightOf(subtitle, fontSize) +
-    3 * heightOf('', fontSize * 0.74) +
-    sumOf(legend, (line) => heightOf(line, fontSize * 0.85));
-  return paginate(rows, layout, usableHeight(setup) - frame).map(
+    16 + 3 * heightOf('', fontSize * 0.74) + sumOf(legend, (line) => heightOf(line, fontSize * FINE_PRINT));
+  return paginate(rows, layout, room - frame).map(
     (page) => markup`${logbookTable(page, head, layout, wording)}${footer}`,
   );
 }
@@ -70,12 +66,19 @@ export function reportHtml(input: ReportInput): string {
     settings.personName,
     t('export.units', { glucose: settings.glucoseUnit, weight: settings.weightUnit }),
   );
-  const pages = logbookPages(input, subtitle);
-
-  const sections = pages.map((page, index) => {
+  const fontSize = fontSizeOf(settings);
+  const room = usableHeight(input.setup) - TITLE_HEIGHT - heightOf(subtitle, fontSize);
+  const pages = logbookPages(input, room).map((page) => ({ heading: title as string, page }));
+  if (settings.summaryPage) {
+    pages.push({
+      heading: t('report.summaryTitle', { period: period(input.period) }),
+      page: summaryPage(trendsOf(input, settings), room, fontSize, input.profile, input.wording),
+    });
+  }
+  const sections = pages.map(({ heading, page }, index) => {
     const pageNumber = t('report.page', { page: number(index + 1), pages: number(pages.length) });
-    return markup`<section><header><div><h1>${title}</h1><span class="whole">${pageNumber}</span></div><p>${subtitle}</p></header>${page}</section>`;
+    return markup`<section><header><div><h1>${heading}</h1><span class="whole">${pageNumber}</span></div><p>${subtitle}</p></header>${page}</section>`;
   });
   return markup`<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${title}</title>
-<style>${styleSheet(fontSizeOf(settings), input.setup)}</style></head><body>${sections}</body></html>`.markup;
+<style>${styleSheet(fontSize, input.setup)}</style></head><body>${sections}</body></html>`.markup;
 }

@@ -1,5 +1,5 @@
 import { Html } from './html';
-import { LINE_HEIGHT, MARGIN, MARK_SIZE, type PageSetup } from './page';
+import { FINE_PRINT, LINE_HEIGHT, MARGIN, MARK_SIZE, type PageSetup } from './page';
 
 /** System fonts only, since iOS loads no local asset. Nothing depends on colour or on a background. */
 export const styleSheet = (fontSize: number, setup: PageSetup) =>
@@ -27,5 +27,13 @@ tbody.weekend { background: #f3f3f3; }
 .low, .poor { font-weight: bold; }
 .low { outline: 1pt solid #000; outline-offset: -1.5pt; }
 small, i { font-size: ${MARK_SIZE}em; line-height: 1; }
-footer { margin-top: 4pt; font-size: 0.85em; }
+footer { margin-top: 4pt; }
+footer, .fine { font-size: ${FINE_PRINT}em; font-weight: normal; }
+p.fine, table.fine { margin-top: 2pt; }
+h2 { font-size: 1.1em; margin: 6pt 0 2pt; }
+svg { display: block; width: 100%; }
+.swatch { display: inline; width: 0.8em; margin-right: 0.3em; }
+.figures, table.fine { border-width: 0.5pt; }
+.figures tr:first-child { background: #f3e6e6; }
+.figures tr:nth-child(2) { font-weight: bold; }
 `);

@@ -1,5 +1,7 @@
 // Pages are counted before any font is known, so these estimates err on the wide side.
 
+import { LINE_HEIGHT, PAGE_WIDTH } from './page';
+
 function emsOf(character: string): number {
   if (character > '\u2000') return 1;
   if (/[ .,:;!'|ijlI]/.test(character)) return 0.3;
@@ -27,3 +29,7 @@ export function linesOf(text: string, ems: number): number {
   }
   return lines;
 }
+
+/** In points. */
+export const heightOf = (text: string, fontSize: number, width = PAGE_WIDTH): number =>
+  linesOf(text, width / fontSize) * fontSize * LINE_HEIGHT;

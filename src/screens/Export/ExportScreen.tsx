@@ -1,4 +1,5 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
@@ -36,6 +37,13 @@ export function ExportScreen() {
           hint={t('export.pdfHint')}
           disabled={disabled}
           onPress={createPdf}
+        />
+        <SwitchRow
+          glyph={ChartColumn}
+          label={t('export.summaryPage')}
+          hint={t('export.summaryPageHint')}
+          isOn={settings.summaryPage}
+          onChange={(summaryPage) => change({ summaryPage })}
         />
         <SwitchRow
           glyph={ALargeSmall}

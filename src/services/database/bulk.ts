@@ -1,3 +1,4 @@
+import { chunksOf } from '../../domain/collections';
 import type { Medication } from '../../domain/medications';
 import { isReading, type LogRecord } from '../../domain/records';
 import type { SqlConnection } from './connection';
@@ -19,8 +20,7 @@ async function insertRows(
   const columns = COLUMNS[table];
   const statement = `INSERT INTO ${table} (${columns.join(', ')})
     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_PER_STATEMENT) as Record<string, unknown>[];
+  for (const batch of chunksOf(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
     await sql.runAsync(statement, [JSON.stringify(batch.map((row) => columns.map((column) => row[column])))]);
     onInserted?.(batch.length);
   }

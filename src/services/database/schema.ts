@@ -83,6 +83,7 @@ CREATE TABLE Settings (
   textSize INTEGER NOT NULL,
   personName TEXT NOT NULL,
   largePrint INTEGER NOT NULL,
+    summaryPage INTEGER NOT NULL,
   schemaVersion INTEGER NOT NULL DEFAULT 1
 ) STRICT;
 `;

@@ -9,6 +9,7 @@ import {
   type ListedRecord,
   type LogRecord,
 } from '../../domain/records';
+import { periodBefore, type TrendsInput } from '../../domain/stats/trends';
 import { searchable } from '../../domain/text';
 import type { Progress } from '../database/bulk';
 import type { Logbook } from './logbook';
@@ -63,6 +64,15 @@ export async function readInSteps(
     onProgress?.(end / days);
   }
   return steps.flat();
+}
+
+export async function readForTrends(
+  logbook: Logbook,
+  period: Period,
+  onProgress?: Progress,
+): Promise<TrendsInput> {
+  const records = await readInSteps(logbook, period, onProgress);
+  return { period, records, earlier: await logbook.readPeriod(periodBefore(period), ['glucose']) };
 }
 
 export interface HistoryPage {

@@ -5,9 +5,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { goHome } from '../../../components/flows/navigation';
 import { useRestore } from '../../../components/flows/useRestore';
-import { AppText } from '../../../components/ui/AppText';
+
 import { ActionRow } from '../../../components/ui/IconRow';
-import { Section, SectionBlock } from '../../../components/ui/Section';
+import { Section, SectionNote } from '../../../components/ui/Section';
 import { useBackupStatus } from '../../../context/backupStatus';
 import { useServices } from '../../../context/services';
 import { useRead, useStorage } from '../../../context/storage';
@@ -49,11 +49,7 @@ export function Backups() {
       </Section>
       {copies.length > 0 && (
         <Section glyph={Undo} title={t('restore.copies')}>
-          <SectionBlock>
-            <AppText variant="detail" color="muted">
-              {t('restore.copiesHint')}
-            </AppText>
-          </SectionBlock>
+          <SectionNote text={t('restore.copiesHint')} />
           {copies.map(({ name, modifiedAt }) => (
             <ActionRow
               key={name}

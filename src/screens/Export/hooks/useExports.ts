@@ -9,9 +9,9 @@ import { showToast } from '../../../context/toasts';
 import { useWording } from '../../../context/wording';
 import { csvName, exportName, toCsv } from '../../../domain/csv';
 import type { Period } from '../../../domain/days';
-import type { LogRecord } from '../../../domain/records';
+
 import { reportHtml } from '../../../domain/report/report';
-import { readInSteps } from '../../../services/logbook/queries';
+import { readForTrends, readInSteps } from '../../../services/logbook/queries';
 
 /** Makes the period's CSV or PDF and hands it over. It says only what the system reports. */
 export function useExports(period: Period) {
@@ -23,15 +23,10 @@ export function useExports(period: Period) {
   const { t } = wording;
   const { settings } = profile;
 
-  const prepare = <T>(build: (records: LogRecord[]) => T) =>
-    withProgress(t('export.preparing'), async (onProgress) =>
-      build(await readInSteps(logbook, period, onProgress)),
-    );
-
   const prepareCsv = () =>
-    prepare((records) => ({
+    withProgress(t('export.preparing'), async (onProgress) => ({
       name: csvName(period, settings),
-      bytes: new TextEncoder().encode(toCsv(records, profile)),
+      bytes: new TextEncoder().encode(toCsv(await readInSteps(logbook, period, onProgress), profile)),
       mimeType: 'text/csv',
     }));
 
@@ -49,8 +44,13 @@ export function useExports(period: Period) {
   }
 
   async function createPdf() {
-    const html = await prepare((records) =>
-      reportHtml({ records, period, profile, wording, setup: files.pageSetup }),
+    const html = await withProgress(t('export.preparing'), async (onProgress) =>
+      reportHtml({
+        ...(await readForTrends(logbook, period, onProgress)),
+        profile,
+        wording,
+        setup: files.pageSetup,
+      }),
     );
     const outcome = await files.print(`${exportName(period)}.pdf`, html);
     if (outcome !== 'unreported')

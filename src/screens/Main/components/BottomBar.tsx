@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Plus from 'lucide-react-native/icons/plus';
 import Cog from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -84,6 +85,7 @@ export function BottomBar() {
   };
   return (
     <View style={[styles.bar, ground, isLargeText && styles.wrapping]}>
+      <BarItem glyph={ChartColumn} label={t('trends.title')} href="/trends" />
       <BarItem glyph={Sliders} label={t('display.title')} href="/display" />
       {!isLargeText && <InputItem />}
       <BarItem

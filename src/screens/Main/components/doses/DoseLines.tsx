@@ -7,7 +7,7 @@ import { Icon } from '../../../../components/ui/Icon';
 import { NumberField } from '../../../../components/ui/NumberField';
 import { Tappable } from '../../../../components/ui/Tappable';
 import { TickTile } from '../../../../components/ui/TickTile';
-import { useDismiss } from '../../../../context/overlays';
+
 import { useProfile } from '../../../../context/profile';
 import { useWording } from '../../../../context/wording';
 import { clockTimeOf, type Dose } from '../../../../domain/records';
@@ -18,21 +18,18 @@ import type { DoseLine } from '../../hooks/useDoseLines';
 /** A dose that is in the logbook. It opens Edit. */
 export function LoggedDose({ dose }: { dose: Dose }) {
   const wording = useWording();
-  const dismiss = useDismiss();
+
   const { title, amount } = describeRecord(dose, useProfile(), wording);
   const time = clockTimeOf(dose);
   const what = spaced(title, dose.checked ? '' : amount.text);
   const when = time ? wording.t('doses.loggedAt', { time: wording.time(time) }) : wording.t('doses.logged');
-  function edit() {
-    dismiss();
-    editRecord(dose);
-  }
+
   return (
     <Tappable
       testID="logged-dose"
       label={wording.list([what, when])}
       accessibilityHint={wording.t('main.rowHint')}
-      onPress={edit}
+      onPress={() => editRecord(dose)}
       style={styles.logged}
     >
       <Icon glyph={CircleCheck} size={22} color="excellent" />

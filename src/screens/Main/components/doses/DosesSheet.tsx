@@ -49,10 +49,7 @@ function DosesSheet({ opened }: { opened: Date }) {
   const otherDoses = DOSE_TYPES.map((type) => ({
     label: t(`doses.other.${type}`),
     small: true,
-    onPress() {
-      dismiss();
-      openEntry({ type, date: day });
-    },
+    onPress: () => openEntry({ type, date: day }),
   }));
 
   return (

@@ -69,13 +69,13 @@ export function StorageProvider({ children, ...props }: PropsWithChildren<Storag
 /** A read that follows every change. `key` names all it depends on; `keepLast` holds the old result meanwhile. */
 export function useRead<T>(
   key: readonly unknown[],
-  read: (logbook: Logbook) => Promise<T>,
+  read: (logbook: Logbook, signal: AbortSignal) => Promise<T>,
   { keepLast = false } = {},
 ) {
   const { logbook } = useStorage();
   return useQuery({
     queryKey: key,
-    queryFn: () => read(logbook),
+    queryFn: ({ signal }) => read(logbook, signal),
     placeholderData: keepLast ? keepPreviousData : undefined,
   });
 }

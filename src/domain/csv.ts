@@ -16,6 +16,9 @@ const NEEDS_GUARD = /^[=+\-@＝＋－＠\t\r']/;
 
 const guarded = (text: string) => (NEEDS_GUARD.test(text) ? `'${text}` : text);
 
+export const unguarded = (text: string): string =>
+  text.startsWith("'") && NEEDS_GUARD.test(text.slice(1)) ? text.slice(1) : text;
+
 function rowsOfDay(records: RecordDraft[], { settings, medications }: Profile): string[][] {
   const memo = guarded(memoIn(records));
   return records.flatMap((record) => {

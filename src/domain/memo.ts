@@ -1,5 +1,5 @@
 import { stripEmoji } from './emoji';
-import { cutCharacters, singleLine } from './text';
+import { cutCharacters, shortened, singleLine } from './text';
 
 export const MEMO_LIMIT = 50;
 const PREVIEW_LIMIT = 21;
@@ -18,7 +18,4 @@ export function fitMemo(typed: string): FittedMemo {
   return { text, hadEmoji: plain !== line, wasCut: text !== plain };
 }
 
-export function memoPreview(text: string): string {
-  const start = cutCharacters(text, PREVIEW_LIMIT);
-  return start === text ? text : `${start}…`;
-}
+export const memoPreview = (text: string): string => shortened(text, PREVIEW_LIMIT);

@@ -7,10 +7,16 @@ export const countCharacters = (text: string): number => Array.from(text).length
 /** At most `limit` characters, without parting a letter from its combining marks. */
 export function cutCharacters(text: string, limit: number): string {
   if (text.length <= limit) return text;
-  const characters = Array.from(text);
+  const characters = Array.from(text.slice(0, 2 * limit + 2));
   let end = limit;
   while (end > 0 && MARK.test(characters[end] ?? '')) end -= 1;
   return characters.slice(0, end).join('');
+}
+
+/** As `cutCharacters`, with an ellipsis if anything was cut. */
+export function shortened(text: string, limit: number): string {
+  const start = cutCharacters(text, limit);
+  return start === text ? text : `${start}…`;
 }
 
 /** Line breaks and other control characters become spaces. */

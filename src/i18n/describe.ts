@@ -127,3 +127,10 @@ export function describeRecord(
     grade: dataTypeOf(record) === 'glucose' && value !== null ? gradeOf(value, slot, settings) : null,
   };
 }
+
+/** What an import calls the insulins that the user has no name for. */
+export const newInsulinNames = ({ t }: Wording) => ({
+  rapid: t('import.newNames.rapid'),
+  long: t('import.newNames.long'),
+  insulin: '',
+});

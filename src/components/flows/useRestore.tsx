@@ -13,7 +13,7 @@ import {
   type LogbookContents,
 } from '../../services/backup/inspect';
 import { isDamaged, restore, restoreOverDamaged } from '../../services/backup/restore';
-import type { Progress } from '../../services/database/bulk';
+import type { Progress } from '../../domain/slices';
 import type { Files } from '../../services/files';
 import type { OpenLogbook } from '../../services/logbook/open';
 import { Tiles } from '../ui/Tiles';

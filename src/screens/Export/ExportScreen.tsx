@@ -1,5 +1,6 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileInput from 'lucide-react-native/icons/file-input';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
@@ -16,6 +17,7 @@ import { Backups } from './components/Backups';
 import { PeriodPicker } from './components/PeriodPicker';
 import { useExportPeriod } from './hooks/useExportPeriod';
 import { useExports } from './hooks/useExports';
+import { usePickImport } from './hooks/usePickImport';
 
 /** Every way in which records leave the phone, or come back to it. */
 export function ExportScreen() {
@@ -24,6 +26,7 @@ export function ExportScreen() {
   const change = useSettingsChange();
   const choice = useExportPeriod();
   const { mailCsv, shareCsv, createPdf } = useExports(choice.period);
+  const pickImport = usePickImport();
   const disabled = !choice.hasRecords;
 
   return (
@@ -55,6 +58,7 @@ export function ExportScreen() {
       <Section glyph={Table} title={t('export.forComputer')}>
         <ActionRow glyph={Mail} label={t('export.mailCsv')} disabled={disabled} onPress={mailCsv} />
         <ActionRow glyph={Share} label={t('export.shareCsv')} disabled={disabled} onPress={shareCsv} />
+        <ActionRow glyph={FileInput} label={t('import.title')} hint={t('import.hint')} onPress={pickImport} />
       </Section>
       <Backups />
     </Screen>

@@ -1,6 +1,6 @@
 import { ALL_TIME, compactDay, dayOf, lengthOf, shiftDay, type Day } from '../../domain/days';
 import { DATA_TYPES } from '../../domain/records';
-import type { Progress } from '../database/bulk';
+import type { Progress } from '../../domain/slices';
 import type { Database } from '../database/connection';
 import { freeName, type Files, type OutgoingFile } from '../files';
 import type { Logbook } from '../logbook/logbook';

@@ -3,7 +3,7 @@ import { ACTIVE_INSULIN_LIMIT, activeOfKind } from '../../domain/medications';
 import { identityOf, isReading, placeOf, type LogRecord } from '../../domain/records';
 import type { Profile } from '../../domain/settings';
 import { medicationSchema, recordSchema } from '../../domain/storedSchemas';
-import type { Progress } from '../database/bulk';
+import type { Progress } from '../../domain/slices';
 import type { SqlConnection } from '../database/connection';
 import { COLUMNS, selectExtraChecks, selectMemos, selectReadings } from '../database/rows';
 import { migrate, NewerVersionError, readVersion } from '../database/schema';

@@ -1,4 +1,5 @@
-import { insertMedications, insertRecords, type Progress } from '../database/bulk';
+import type { Progress } from '../../domain/slices';
+import { insertMedications, insertRecords } from '../database/bulk';
 import type { Database, SqlConnection } from '../database/connection';
 import type { PrivateFolder } from '../files';
 import { openLogbook } from '../logbook/open';

@@ -1,11 +1,15 @@
-import { chunksOf } from '../../domain/collections';
+import { chunksOf, groupBy } from '../../domain/collections';
 import type { Medication } from '../../domain/medications';
-import { isReading, type LogRecord } from '../../domain/records';
+import type { RecordDraft, RecordRef } from '../../domain/records';
+import type { Progress } from '../../domain/slices';
 import type { SqlConnection } from './connection';
 import { COLUMNS } from './rows';
 
-/** Told how much of a job is done, from 0 to 1. */
-export type Progress = (fraction: number) => void;
+/** Without an id, SQLite gives it one. */
+export type NewRecord = RecordDraft & { id?: number; createdAt?: string; updatedAt: string };
+
+const tableOf = ({ type }: Pick<RecordDraft, 'type'>) =>
+  type === 'memo' ? 'DayMemo' : type === 'extra_glucose' ? 'ExtraCheck' : 'Reading';
 
 const ROWS_PER_STATEMENT = 5000;
 
@@ -32,13 +36,20 @@ export const insertMedications = (sql: SqlConnection, medications: readonly Medi
 /** Inserts many records, thousands to a statement. The caller holds the transaction. */
 export async function insertRecords(
   sql: SqlConnection,
-  records: readonly LogRecord[],
+  records: readonly NewRecord[],
   onProgress?: Progress,
 ): Promise<void> {
   let done = 0;
   const onInserted = (count: number) => onProgress?.((done += count) / records.length);
-  const ofType = (type: LogRecord['type']) => records.filter((record) => record.type === type);
-  await insertRows(sql, 'Reading', records.filter(isReading), onInserted);
-  await insertRows(sql, 'ExtraCheck', ofType('extra_glucose'), onInserted);
-  await insertRows(sql, 'DayMemo', ofType('memo'), onInserted);
+  for (const [table, rows] of groupBy(records, tableOf)) await insertRows(sql, table, rows, onInserted);
+}
+
+export async function deleteRecords(sql: SqlConnection, records: readonly RecordRef[]): Promise<void> {
+  for (const [table, rows] of groupBy(records, tableOf)) {
+    const keys = rows.map((record) => (record.type === 'memo' ? record.date : record.id));
+    await sql.runAsync(
+      `DELETE FROM ${table} WHERE ${COLUMNS[table][0]} IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(keys)],
+    );
+  }
 }

@@ -11,7 +11,7 @@ import {
 } from '../../domain/records';
 import { periodBefore, type TrendsInput } from '../../domain/stats/trends';
 import { searchable } from '../../domain/text';
-import type { Progress } from '../database/bulk';
+import type { Progress } from '../../domain/slices';
 import type { Logbook } from './logbook';
 
 /** The glucose reading with the greatest date, then slot, whenever it was typed. */

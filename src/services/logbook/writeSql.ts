@@ -6,6 +6,7 @@ import type {
   ReadingDraft,
   RecordRef,
 } from '../../domain/records';
+import { deleteRecords } from '../database/bulk';
 import type { SqlConnection, SqlValue } from '../database/connection';
 import { selectReadings } from '../database/rows';
 import type { SaveOptions, SaveOutcome } from './logbook';
@@ -109,9 +110,4 @@ export async function saveMemo(sql: SqlConnection, date: Day, text: string): Pro
   );
 }
 
-export async function remove(sql: SqlConnection, record: RecordRef): Promise<void> {
-  if (record.type === 'memo') await sql.runAsync('DELETE FROM DayMemo WHERE date = ?', [record.date]);
-  else if (record.type === 'extra_glucose')
-    await sql.runAsync('DELETE FROM ExtraCheck WHERE id = ?', [record.id]);
-  else await sql.runAsync('DELETE FROM Reading WHERE id = ?', [record.id]);
-}
+export const remove = (sql: SqlConnection, record: RecordRef): Promise<void> => deleteRecords(sql, [record]);

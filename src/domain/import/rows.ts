@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+import { pause, type Progress } from '../slices';
+
+export interface Row {
+  /** Counted from 1, as an editor shows it. */
+  line: number;
+  cells: string[];
+  /** Its quotes do not pair up, or its cells do not line up with the headings. */
+  isBroken?: boolean;
+}
+
+/** Also the most lines that one quoted cell may span. */
+const LINES_AT_ONCE = 100;
+const ROWS_BETWEEN_PAUSES = 4000;
+
+/** Some rows from line `start` on, and where to go on. An open quote costs its own line, not the rest of the file. */
+export function parseSome(
+  lines: readonly string[],
+  start: number,
+  delimiter: string,
+): { rows: Row[]; next: number } {
+  const spaceBeforeQuote = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  const text = lines.slice(start, start + LINES_AT_ONCE).join('\n');
+  const { data, errors } = Papa.parse<string[]>(
+    `${text.includes(' "') ? text.replace(spaceBeforeQuote, '$1$2') : text}\n`,
+    { delimiter, newline: '\n' },
+  );
+  const sound = data.slice(0, errors[0]?.row ?? -1);
+  if (sound.length === 0)
+    return { rows: [{ line: start + 1, cells: [lines[start] ?? ''], isBroken: true }], next: start + 1 };
+
+  let next = start;
+  const rows = sound.map((cells) => {
+    const line = ++next;
+    for (const cell of cells) if (cell.includes('\n')) next += cell.split('\n').length - 1;
+    return { line, cells: cells.map((cell) => cell.trim()) };
+  });
+  return { rows, next };
+}
+
+export async function parseAll(
+  lines: readonly string[],
+  delimiter: string,
+  onProgress?: Progress,
+): Promise<Row[]> {
+  const all: Row[] = [];
+  for (let start = 0, pauseAt = ROWS_BETWEEN_PAUSES; start < lines.length;) {
+    const { rows, next } = parseSome(lines, start, delimiter);
+    all.push(...rows);
+    start = next;
+    if (start < pauseAt) continue;
+    pauseAt += ROWS_BETWEEN_PAUSES;
+    onProgress?.(start / lines.length);
+    await pause();
+  }
+  return all;
+}
+
+/** Marks the rows that are wider than the headings. An unquoted 5,8 does that, and would be read as 5. */
+export function markMisaligned(rows: Row[], width: number): void {
+  const wide = rows.filter(({ cells }) => cells.length > width);
+  const overflows = ({ cells }: Row) => cells.slice(width).some(Boolean);
+  const mayHoldSplitNumber = ({ cells }: Row) =>
+    cells.some((cell, index) => /^\d+$/.test(cell) && /^\d$/.test(cells[index + 1] ?? ''));
+  // Some programs end every row with a separator. A row that can have no other cause shows that this one does.
+  const usualWidth = wide.find((row) => !overflows(row) && !mayHoldSplitNumber(row))?.cells.length;
+  for (const row of wide)
+    row.isBroken = overflows(row) || (mayHoldSplitNumber(row) && row.cells.length !== usualWidth);
+}

@@ -37,6 +37,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     // Together these show the Documents folder, which holds the backups, in the Files app.
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     [

@@ -25,7 +25,7 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: '<rootDir>/test/support/zoneEnvironment.js',
-      testMatch: ['<rootDir>/test/{domain,i18n,services,dev}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{domain,i18n,theme,services,dev}/**/*.test.ts'],
       testPathIgnorePatterns: ['/services/device/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/logicSetup.ts'],
     },

@@ -18,7 +18,7 @@ import { createWording } from '../../src/i18n/wording';
 
 const USAGE =
   'Usage: npm run -s import:preview -- FILE [--glucose mg/dL|mmol/L] [--weight kg|lb] [--dates dmy|mdy|ymd] [--map date=1,time=2,glucose=4]';
-const wording = createWording({ region: 'US', decimalMark: '.', uses24Hours: true });
+const wording = createWording({ language: 'en', region: 'US', decimalMark: '.', uses24Hours: true });
 const { t } = wording;
 
 function oneOf<T extends string>(options: readonly T[], given: string): T {

@@ -3,6 +3,7 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { MAX_TEXT_SCALE, palettes, typographyAt, type Palette, type Typography } from '../theme';
 import { useProfile } from './profile';
 import { requiredContext } from './required';
+import { useWording } from './wording';
 
 interface Appearance {
   scheme: 'light' | 'dark';
@@ -21,6 +22,7 @@ export { useAppearance };
 export function AppearanceProvider({ children }: PropsWithChildren) {
   const theme = useProfile(({ settings }) => settings.theme);
   const appScale = useProfile(({ settings }) => settings.textSize / 100);
+  const isJapanese = useWording().language === 'ja';
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { fontScale } = useWindowDimensions();
   const scheme = theme === 'system' ? systemScheme : theme;
@@ -30,11 +32,11 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
     return {
       scheme,
       colors: palettes[scheme],
-      typography: typographyAt(appScale),
+      typography: typographyAt(appScale, isJapanese),
       textScale,
       isLargeText: textScale > 1.1,
     };
-  }, [scheme, appScale, fontScale]);
+  }, [scheme, appScale, fontScale, isJapanese]);
 
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }

@@ -9,6 +9,8 @@ export const GRAPH_RANGES = ['1w', '1m', '3m', '6m', '1y'] as const;
 export type GraphRange = (typeof GRAPH_RANGES)[number];
 export const RANGE_DAYS: Record<GraphRange, number> = { '1w': 7, '1m': 30, '3m': 90, '6m': 180, '1y': 365 };
 
+export type Language = 'en' | 'ja';
+export const LANGUAGE_CHOICES = ['system', 'en', 'ja'] as const;
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 /** In percent, on top of the system's text size. */
 export const TEXT_SIZES = [100, 125, 150, 200] as const;
@@ -31,6 +33,7 @@ export const settingsSchema = z
     listTypes: z.array(z.enum(DATA_TYPES)),
     halfUnitPen: z.boolean(),
     theme: z.enum(THEME_CHOICES),
+    language: z.enum(LANGUAGE_CHOICES),
     textSize: z.literal(TEXT_SIZES),
     /** Printed on the PDF. It may be empty. */
     personName: z.string().check(z.refine((name) => countCharacters(name) <= NAME_LIMIT)),
@@ -50,6 +53,7 @@ export const DEFAULT_SETTINGS: Settings = {
   listTypes: [...DATA_TYPES],
   halfUnitPen: false,
   theme: 'system',
+  language: 'system',
   textSize: 100,
   personName: '',
   largePrint: false,

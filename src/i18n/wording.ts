@@ -1,12 +1,16 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 import { format } from 'date-fns/format';
+import { ja as japaneseDates } from 'date-fns/locale/ja';
 import { createInstance, type TFunction } from 'i18next';
 import { instantOf, shiftDay, timeOnPlainDay, type ClockTime, type Day, type Period } from '../domain/days';
-import { datePatterns, type DateStyle } from './datePatterns';
+import type { Language } from '../domain/settings';
+import { datePatterns, TWELVE_HOURS, type DateStyle } from './datePatterns';
 import { en } from './en';
+import { ja } from './ja';
 
 export interface Locale {
+  language: Language;
   region: string | null;
   decimalMark: '.' | ',';
   uses24Hours: boolean;
@@ -27,7 +31,7 @@ export interface Wording extends Locale {
 
 const i18n = createInstance();
 void i18n.init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, ja: { translation: ja } },
   lng: 'en',
   initAsync: false,
   showSupportNotice: false,
@@ -36,9 +40,12 @@ void i18n.init({
 });
 
 export function createWording(locale: Locale): Wording {
-  const t = i18n.getFixedT('en');
-  const patterns = datePatterns(locale.region);
-  const day: Wording['day'] = (value, style) => format(instantOf(value), patterns[style]);
+  const { language } = locale;
+  const t = i18n.getFixedT(language);
+  const patterns = datePatterns(language, locale.region);
+  const names = { locale: language === 'ja' ? japaneseDates : undefined };
+  const day: Wording['day'] = (value, style) => format(instantOf(value), patterns[style], names);
+  const isYearFirst = patterns.shortWithYear.startsWith('y');
   const separator = t('common.separator');
   return {
     ...locale,
@@ -53,11 +60,12 @@ export function createWording(locale: Locale): Wording {
       if (from === to) return day(to, 'shortWithYear');
       const sameYear = from.slice(0, 4) === to.slice(0, 4);
       return t('common.period', {
-        from: day(from, sameYear ? 'short' : 'shortWithYear'),
-        to: day(to, 'shortWithYear'),
+        from: day(from, sameYear && !isYearFirst ? 'short' : 'shortWithYear'),
+        to: day(to, sameYear && isYearFirst ? 'short' : 'shortWithYear'),
       });
     },
-    time: (time) => format(timeOnPlainDay(time), locale.uses24Hours ? 'HH:mm' : 'h:mm a'),
+    time: (time) =>
+      format(timeOnPlainDay(time), locale.uses24Hours ? 'HH:mm' : TWELVE_HOURS[language], names),
     list: (parts) => parts.filter(Boolean).join(separator),
   };
 }

@@ -5,7 +5,7 @@ interface Variant {
   size: number;
   line: number;
   weight: keyof typeof fontFamilies;
-  kind?: 'figure' | 'capitals';
+  kind?: 'figure' | 'capitals' | 'latin';
   /** Text that starts large grows less, or it would leave no room for the rest. */
   maxScale?: number;
 }
@@ -16,7 +16,7 @@ const VARIANTS = {
   key: { size: 26, line: 32, weight: 700, kind: 'figure', maxScale: 1.5 },
   figure: { size: 20, line: 26, weight: 800, kind: 'figure' },
   cell: { size: 16, line: 20, weight: 800, kind: 'figure' },
-  brand: { size: 26, line: 32, weight: 800, maxScale: 1.4 },
+  brand: { size: 26, line: 32, weight: 800, kind: 'latin', maxScale: 1.4 },
   title: { size: 21, line: 28, weight: 800, maxScale: 1.6 },
   heading: { size: 18, line: 24, weight: 800 },
   typed: { size: 18, line: 26, weight: 500 },
@@ -36,13 +36,18 @@ export const MAX_TEXT_SCALE = 2;
 
 export type Typography = Record<TextVariant, { style: TextStyle; maxFontSizeMultiplier: number }>;
 
-/** Props for Text and TextInput in each variant, at the app's own text size. */
-export function typographyAt(appScale: number): Typography {
+/**
+ * Props for Text and TextInput in each variant, at the app's own text size. The app's font has no
+ * Japanese, and a fallback would lose the weight, so Japanese words are set in the system's font.
+ */
+export function typographyAt(appScale: number, isJapanese: boolean): Typography {
   const entries = Object.entries<Variant>(VARIANTS).map(([name, variant]) => {
     const { size, line, weight, kind, maxScale = MAX_TEXT_SCALE } = variant;
     const scale = Math.min(appScale, maxScale);
     const style: TextStyle = {
-      fontFamily: fontFamilies[weight],
+      ...(isJapanese && kind !== 'figure' && kind !== 'latin'
+        ? { fontWeight: weight === 500 ? '400' : '700' }
+        : { fontFamily: fontFamilies[weight] }),
       fontSize: size * scale,
       lineHeight: line * scale,
       ...(kind === 'figure' && { fontVariant: ['tabular-nums'] }),

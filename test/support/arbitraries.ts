@@ -55,6 +55,7 @@ export const anySettings = fc
     largePrint: fc.boolean(),
     summaryPage: fc.boolean(),
     theme: oneOf(THEME_CHOICES),
+    language: oneOf(['system', 'en', 'ja']),
     textSize: oneOf(TEXT_SIZES),
     personName: anyText(30),
   })

@@ -12,7 +12,10 @@ jest.mock('expo-localization', () => ({
   useCalendars: () => [{ uses24hourClock: false }],
 }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 
 // Nothing is laid out under Jest, so the list is told its size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

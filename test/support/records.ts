@@ -47,4 +47,5 @@ export const profileWith = (settings = {}, medications = []) => ({
   medications,
 });
 
-export const english = createWording({ region: 'US', decimalMark: '.', uses24Hours: false });
+export const english = createWording({ language: 'en', region: 'US', decimalMark: '.', uses24Hours: false });
+export const japanese = createWording({ language: 'ja', region: 'JP', decimalMark: '.', uses24Hours: true });

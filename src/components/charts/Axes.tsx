@@ -2,6 +2,7 @@ import { G, Line, Text } from 'react-native-svg';
 import { VictoryAxis } from 'victory-native';
 import { useAppearance } from '../../context/appearance';
 import type { Span } from '../../domain/graph/scales';
+import { fontFamilies } from '../../theme';
 
 /** SVG text does not follow the system's text size, so charts scale it themselves. */
 export const AXIS_TEXT_SIZE = 12;
@@ -15,7 +16,7 @@ interface ChartTextProps {
 
 /** A label centred on `y`. It also stands in for Victory's own, which passes props the browser rejects. */
 export function ChartText({ x, y = 0, text, anchor }: ChartTextProps) {
-  const { colors, typography, textScale } = useAppearance();
+  const { colors, textScale } = useAppearance();
   const size = AXIS_TEXT_SIZE * textScale;
   return (
     <Text
@@ -23,7 +24,7 @@ export function ChartText({ x, y = 0, text, anchor }: ChartTextProps) {
       y={y + size * 0.35}
       textAnchor={anchor}
       fontSize={size}
-      fontFamily={typography.axis.style.fontFamily}
+      fontFamily={fontFamilies[500]}
       fill={colors.muted}
     >
       {text}

@@ -58,8 +58,10 @@ export function Dialog({
           )}
           <OverlayTitle title={title} centered />
           {children}
-          <ButtonRow buttons={[cancelLabel !== null && cancel, ...buttons]} />
         </ScrollView>
+        <View style={styles.foot}>
+          <ButtonRow buttons={[cancelLabel !== null && cancel, ...buttons]} />
+        </View>
       </Animated.View>
     </OverlayFrame>
   );
@@ -68,7 +70,8 @@ export function Dialog({
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md },
   dialog: { ...shadows.floating, width: '100%', maxWidth: 356, flexShrink: 1, borderRadius: radius.dialog },
-  content: { gap: space.md, padding: space.xl },
+  content: { gap: space.md, padding: space.xl, paddingBottom: space.sm },
+  foot: { padding: space.xl, paddingTop: space.sm },
   wide: { paddingHorizontal: space.md },
   emblem: { alignItems: 'center' },
 });

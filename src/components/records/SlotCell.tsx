@@ -36,7 +36,7 @@ export function SlotCell({ slot, date, reading, caption, remark, style }: SlotCe
       style={[styles.cell, style]}
     >
       {caption !== undefined && (
-        <AppText variant="axis" color="muted">
+        <AppText variant="axis" color="muted" centered>
           {caption}
         </AppText>
       )}

@@ -13,10 +13,10 @@ interface IconProps {
 
 /** A decorative outline icon. The words beside it carry the meaning. */
 export const Icon = memo(function Icon({ glyph: Drawing, size = 20, color = 'accent' }: IconProps) {
-  const { colors } = useAppearance();
+  const { colors, textScale } = useAppearance();
   return (
     <View aria-hidden>
-      <Drawing size={size} color={colors[color]} strokeWidth={2.1} />
+      <Drawing size={size * Math.min(textScale, 1.3)} color={colors[color]} strokeWidth={2.1} />
     </View>
   );
 });

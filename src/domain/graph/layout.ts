@@ -19,7 +19,7 @@ export const typesIn = (series: GraphSeries): DataType[] =>
 export function layOutGraph(series: GraphSeries, width: number, textScale: number): GraphLayout {
   const has = (type: DataType) => series[type].length > 0;
   const height = GRAPH_HEIGHT * textScale;
-  const labelWidth = 28 * textScale;
+  const labelWidth = 30 * textScale;
   let y = 6 * textScale;
   const next = (size: number): Span => [y, (y += size)];
 

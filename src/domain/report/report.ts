@@ -79,6 +79,6 @@ export function reportHtml(input: ReportInput): string {
     const pageNumber = t('report.page', { page: number(index + 1), pages: number(pages.length) });
     return markup`<section><header><div><h1>${heading}</h1><span class="whole">${pageNumber}</span></div><p>${subtitle}</p></header>${page}</section>`;
   });
-  return markup`<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${title}</title>
+  return markup`<!doctype html><html lang="${input.wording.language}"><head><meta charset="utf-8"><title>${title}</title>
 <style>${styleSheet(fontSize, input.setup)}</style></head><body>${sections}</body></html>`.markup;
 }

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { OverlayHost } from '../../components/layout/OverlayHost';
 import { useServices } from '../../context/services';
 import { StorageProvider } from '../../context/storage';
@@ -15,6 +16,7 @@ import { useLaunch } from './hooks/useLaunch';
 export function RootLayout() {
   const { shell } = useServices();
   const [hasFonts, fontError] = useFonts(fontFiles);
+  const animation = useReducedMotion() ? 'none' : 'default';
   const { launch, relaunch } = useLaunch();
   const isReady = (hasFonts || fontError !== null) && launch.status !== 'opening';
 
@@ -28,7 +30,7 @@ export function RootLayout() {
       {launch.status === 'open' ? (
         <StorageProvider database={launch.database} logbook={launch.logbook} relaunch={relaunch}>
           <OverlayHost>
-            <Stack screenOptions={{ headerShown: false, presentation: shell.presentation }} />
+            <Stack screenOptions={{ headerShown: false, animation, presentation: shell.presentation }} />
           </OverlayHost>
         </StorageProvider>
       ) : (

@@ -11,7 +11,7 @@ import { useSettings } from '../../context/profile';
 import { useSettingsChange } from '../../context/storage';
 import { useWording } from '../../context/wording';
 import { GLUCOSE_UNITS, WEIGHT_UNITS } from '../../domain/measures';
-import { THEME_CHOICES, type Settings } from '../../domain/settings';
+import { LANGUAGE_CHOICES, TEXT_SIZES, THEME_CHOICES, type Settings } from '../../domain/settings';
 import { describeThreshold, spaced } from '../../i18n/describe';
 import { About } from './components/About';
 import { NameList } from './components/NameList';
@@ -31,6 +31,26 @@ export function SettingsScreen() {
 
   return (
     <Screen title={t('settings.title')}>
+      <Section glyph={Palette} title={t('settings.appearance')}>
+        <ChoiceBlock
+          label={t('settings.textSize')}
+          options={TEXT_SIZES}
+          labelOf={(size) => `${size}%`}
+          {...bind('textSize')}
+        />
+        <ChoiceBlock
+          label={t('settings.language')}
+          options={LANGUAGE_CHOICES}
+          labelOf={(language) => t(`settings.languages.${language}`)}
+          {...bind('language')}
+        />
+        <ChoiceBlock
+          label={t('settings.theme')}
+          options={THEME_CHOICES}
+          labelOf={(theme) => t(`settings.themes.${theme}`)}
+          {...bind('theme')}
+        />
+      </Section>
       <Section glyph={Ruler} title={t('settings.units')}>
         <ChoiceBlock
           label={t('settings.glucoseUnit')}
@@ -63,14 +83,7 @@ export function SettingsScreen() {
           onChange={(halfUnitPen) => change({ halfUnitPen })}
         />
       </NameList>
-      <Section glyph={Palette} title={t('settings.appearance')}>
-        <ChoiceBlock
-          label={t('settings.theme')}
-          options={THEME_CHOICES}
-          labelOf={(theme) => t(`settings.themes.${theme}`)}
-          {...bind('theme')}
-        />
-      </Section>
+
       <PersonName />
       <About />
     </Screen>

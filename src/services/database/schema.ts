@@ -80,6 +80,7 @@ CREATE TABLE Settings (
   listTypes TEXT NOT NULL,
   halfUnitPen INTEGER NOT NULL,
   theme TEXT NOT NULL,
+    language TEXT NOT NULL,
   textSize INTEGER NOT NULL,
   personName TEXT NOT NULL,
   largePrint INTEGER NOT NULL,

@@ -27,7 +27,7 @@ interface EntryFormProps {
 /** The fields of one record, over the keypad and Save. */
 export function EntryForm({ params, editing }: EntryFormProps) {
   const { t } = useWording();
-  const { textScale } = useAppearance();
+  const { textScale, isLargeText } = useAppearance();
   const { type, moment, dose, value, ...entry } = useEntry(params, editing);
   const isPinned =
     useWindowDimensions().height / textScale >= ROOM_TO_PIN[type === 'medication' ? type : 'other'];
@@ -39,17 +39,18 @@ export function EntryForm({ params, editing }: EntryFormProps) {
       <Keypad onKey={value.press} onErase={value.erase} />
     </>
   );
+  const next = moment.hasNext && {
+    label: t('entry.saveAndNext'),
+    disabled: !entry.canSave,
+    onPress: entry.saveAndNext,
+  };
   const footer = (
     <>
       {isPinned && numberPad}
       <ButtonRow
         buttons={[
           { label: t('common.cancel'), onPress: entry.cancel },
-          moment.hasNext && {
-            label: t('entry.saveAndNext'),
-            disabled: !entry.canSave,
-            onPress: entry.saveAndNext,
-          },
+          !isLargeText && next,
           { label: t('common.save'), primary: true, disabled: !entry.canSave, onPress: entry.save },
         ]}
       />
@@ -69,6 +70,7 @@ export function EntryForm({ params, editing }: EntryFormProps) {
       {type === 'medication' && <DoseModePicker dose={dose} />}
       <FieldMessage text={entry.isDeletion && t('entry.untickHint')} />
       {!isPinned && numberPad}
+      {isLargeText && next && <ButtonRow buttons={[next]} />}
       {editing && <MemoRow date={moment.date} />}
     </Screen>
   );

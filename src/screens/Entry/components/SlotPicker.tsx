@@ -1,6 +1,10 @@
+import Utensils from 'lucide-react-native/icons/utensils';
 import { StyleSheet, View } from 'react-native';
-import { Choice, Segments } from '../../../components/ui/Choices';
+import { Sheet } from '../../../components/layout/Sheet';
+import { Chips, Choice, Segments } from '../../../components/ui/Choices';
+import { PickerField } from '../../../components/ui/PickerField';
 import { useAppearance } from '../../../context/appearance';
+import { present } from '../../../context/overlays';
 import { useWording } from '../../../context/wording';
 import { SLOTS_OF, type ReadingType } from '../../../domain/records';
 import { GLUCOSE_SLOTS_BY_MEAL, type Slot } from '../../../domain/slots';
@@ -25,9 +29,20 @@ export function SlotPicker({ type, value, onChange }: SlotPickerProps) {
   const label = wording.t('entry.slot');
   const labelOf = (slot: Slot) => slotName(slot, wording) || wording.t('entry.otherTime');
 
-  if (type !== 'glucose' || isLargeText) {
-    const options = type === 'glucose' ? GLUCOSE_COLUMNS.flat() : SLOTS_OF[type];
-    return <Segments label={label} options={options} value={value} labelOf={labelOf} onChange={onChange} />;
+  const choices = { label, value, labelOf };
+
+  if (type !== 'glucose') return <Segments {...choices} options={SLOTS_OF[type]} onChange={onChange} />;
+  if (isLargeText) {
+    // Eight large choices would push the keypad off the screen.
+    const pick = () =>
+      present<Slot>((answer) => (
+        <Sheet title={label}>
+          <Chips {...choices} options={GLUCOSE_COLUMNS.flat()} onChange={answer} />
+        </Sheet>
+      ));
+    return (
+      <PickerField glyph={Utensils} label={label} text={labelOf(value)} pick={pick} onChange={onChange} />
+    );
   }
   return (
     <View role="radiogroup" aria-label={label} style={[styles.grid, { backgroundColor: colors.neutral }]}>

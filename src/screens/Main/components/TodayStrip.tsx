@@ -53,7 +53,7 @@ export function TodayStrip() {
           key={meal}
           style={{
             flexGrow: slots.length,
-            flexBasis: slots.length * (Math.max(TARGET, 39 * textScale) + 2) - 2,
+            flexBasis: slots.length * (Math.max(TARGET, 41 * textScale) + 2) - 2,
           }}
         >
           <AppText aria-hidden variant="tab" color="heading" centered>

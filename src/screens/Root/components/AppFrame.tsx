@@ -5,7 +5,7 @@ import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '../../../components/layout/ToastHost';
 import { AppearanceProvider, useAppearance } from '../../../context/appearance';
-import { WordingProvider } from '../../../context/wording';
+import { useWording, WordingProvider } from '../../../context/wording';
 
 /** Carries the theme to what the app does not draw: the status bar, the root view and transitions. */
 function SystemChrome({ children }: PropsWithChildren) {
@@ -24,16 +24,22 @@ function SystemChrome({ children }: PropsWithChildren) {
   );
 }
 
+/** The root view. Where `lang` is understood, it gives kanji their Japanese shapes. */
+function InLanguage({ children }: PropsWithChildren) {
+  const language = { lang: useWording().language };
+  return <GestureHandlerRootView {...language}>{children}</GestureHandlerRootView>;
+}
+
 /** What surrounds every screen, whether or not the logbook opened. */
 export function AppFrame({ children }: PropsWithChildren) {
   return (
-    <GestureHandlerRootView>
-      <WordingProvider>
+    <WordingProvider>
+      <InLanguage>
         <AppearanceProvider>
           <SystemChrome>{children}</SystemChrome>
           <ToastHost />
         </AppearanceProvider>
-      </WordingProvider>
-    </GestureHandlerRootView>
+      </InLanguage>
+    </WordingProvider>
   );
 }

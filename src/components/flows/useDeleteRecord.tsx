@@ -20,9 +20,9 @@ export function useDeleteRecord(): (record: ListedRecord) => Promise<boolean> {
       answers: [{ value: true, label: t('common.delete') }],
     });
     if (!isConfirmed) return false;
-    await change((logbook) => logbook.remove(record));
     // A sheet that lists the record would go on showing it.
     dismissOverlays();
+    await change((logbook) => logbook.remove(record));
     showToast(t('remove.done'), 'info');
     return true;
   };

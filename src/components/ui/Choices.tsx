@@ -23,7 +23,12 @@ export function Choice({ label, short, chosen, onPress, style }: ChoiceProps) {
       label={label}
       aria-checked={chosen}
       onPress={onPress}
-      style={[styles.choice, style, chosen && { backgroundColor: colors.crimson }]}
+      style={[
+        styles.choice,
+        short !== undefined && styles.tight,
+        style,
+        chosen && { backgroundColor: colors.crimson },
+      ]}
     >
       <AppText variant="label" color={chosen ? 'onFill' : 'ink'} centered>
         {short ?? label}
@@ -96,6 +101,7 @@ export function Chips<T extends string | number | null>({
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: { paddingHorizontal: space.md, borderRadius: radius.dialog },
+  tight: { paddingHorizontal: 2 },
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.tile },
   choice: {
     flexGrow: 1,

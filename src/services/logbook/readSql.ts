@@ -50,7 +50,9 @@ export async function readPeriod(
 ): Promise<LogRecord[]> {
   // The plus makes SQLite walk the date index, so that the rows arrive nearly sorted.
   const ofTypes = `${IN_PERIOD} AND +type IN (${placeholders(types.length)})`;
-  const readings: LogRecord[] = await selectReadings(sql, ofTypes, [from, to, ...types]);
+  const readings: LogRecord[] = types.some((type) => type !== 'memo')
+    ? await selectReadings(sql, ofTypes, [from, to, ...types])
+    : [];
   const extras = types.includes('glucose')
     ? await selectExtraChecks(sql, `${IN_PERIOD} ORDER BY date, id`, [from, to])
     : [];

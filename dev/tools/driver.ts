@@ -40,10 +40,14 @@ export function drive(page: Page) {
       await tap('Save');
     },
 
-    /** Answers the file chooser that a button opens. */
-    async give(button: string, { name, bytes }: NamedFile) {
+    /** Answers the file chooser that a button opens, with a file or its path. */
+    async give(button: string, file: NamedFile | string) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(button)]);
-      await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+      await chooser.setFiles(
+        typeof file === 'string'
+          ? file
+          : { name: file.name, mimeType: 'application/octet-stream', buffer: Buffer.from(file.bytes) },
+      );
     },
 
     /** The last file of a kind that left the app. */

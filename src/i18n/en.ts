@@ -491,6 +491,8 @@ export const en = {
       memoCut: 'The day’s memo is cut at 50 characters',
       emoji: 'Emoji are removed from the memo',
     },
+    replaceTitle: 'Replace {{count}} of your records?',
+    replaceMessage: 'They take the file’s values. You can go back from Export.',
     confirm: 'Import',
     importing: 'Importing',
     done_one: 'Imported {{count}} record',

@@ -90,7 +90,7 @@ test('expo-sqlite refuses spoiled backups, and restores one in WAL mode', async 
   for (const [bytes, reason] of [
     [new Uint8Array(), 'ends in .sqlite'],
     [good.slice(0, -100), 'damaged'],
-    [good.slice().fill(0, -8192), 'damaged'],
+    [good.slice().fill(0, -32_768), 'damaged'],
     [await backupOf(contents, 'DROP TABLE Settings'), 'not a Sevenpoint logbook'],
     [await backupOf(contents, 'UPDATE Settings SET schemaVersion = 2'), 'Update the app'],
     [

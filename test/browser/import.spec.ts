@@ -34,7 +34,16 @@ test('a file is previewed and imported, adds nothing the second time, and can be
     /Line 4.*mine 61 mg\/dL, the file’s 110 mg\/dL/,
   );
   await expect(app.control('Not imported', 'group')).toContainText(/Line 7: HI.*control test.*Line 6/);
-  await app.tap('Cancel', /^Go back to/, 'Restore');
+  await app.choose('Use the file’s');
+  await app.tap('Import', 'Replace');
+  await expect(app.rows.filter({ hasText: 'Before breakfast' })).toHaveText([/110/]);
+  await app.tap('Export');
+  await expect(app.control(/^Go back to/)).toHaveCount(2);
+  await app
+    .control(/^Go back to/)
+    .last()
+    .click();
+  await app.tap('Restore');
   await expect(app.card).toHaveText('No readings yet');
 });
 

@@ -10,6 +10,7 @@ import {
   extra,
   glucose,
   insulin,
+  japanese,
   memo,
   named,
   pill,
@@ -44,7 +45,11 @@ const fullDay = (day) => [
 ];
 
 /** Prints with Chromium and reads the PDF back. Every page must be A4, whole, and numbered as it falls. */
-async function print(page, drafts, { period = MARCH, settings = {}, medications = NAMES } = {}) {
+async function print(
+  page,
+  drafts,
+  { period = MARCH, settings = {}, medications = NAMES, wording = english } = {},
+) {
   const records = stored(drafts).sort(compareRecords);
   await page.setContent(
     reportHtml({
@@ -52,7 +57,7 @@ async function print(page, drafts, { period = MARCH, settings = {}, medications 
       period,
       earlier: [],
       profile: profileWith({ summaryPage: false, ...settings }, medications),
-      wording: english,
+      wording,
       setup: CHROMIUM_PAGE,
     }),
   );
@@ -66,7 +71,9 @@ async function print(page, drafts, { period = MARCH, settings = {}, medications 
     const { items } = await sheet.getTextContent();
     const text = items.map((item) => item.str).join('');
     expect(Math.hypot(sheet.view[2] - 595, sheet.view[3] - 842)).toBeLessThan(1.5);
-    expect(text).toMatch(new RegExp(`2026.*page ${number} of ${pdf.numPages}.*Glucose in`));
+    const numbering =
+      wording === english ? `page ${number} of ${pdf.numPages}.*Glucose in` : `${number} / ${pdf.numPages}`;
+    expect(text).toMatch(new RegExp(`2026.*${numbering}`));
     pages.push({ text, items });
   }
   await expect(page.locator('[data-date]')).toHaveCount(daysOf(period).length);
@@ -174,3 +181,10 @@ for (const [name, settings] of [
     });
   }
 }
+
+test('a Japanese month and its summary fall on the pages that they are numbered for', async ({ page }) => {
+  const { records, medications } = sampleLogbook(MARCH.to, 31, 3);
+  expect(
+    await print(page, records, { medications, wording: japanese, settings: { summaryPage: true } }),
+  ).toHaveLength(2);
+});

@@ -64,3 +64,19 @@ it.each([
   expect(await screen.findByText('Restored 17 records')).toBeOnTheScreen();
   expect(await screen.findByLabelText(/^Latest glucose/, { includeHiddenElements: true })).toBeTruthy();
 });
+
+it('imports a CSV', async () => {
+  const { files, logbook } = await openExport();
+  files.pick.mockResolvedValue({
+    name: 'log.csv',
+    bytes: new TextEncoder().encode('\uFEFF日付,就寝前\n2026/3/13,１０４'),
+  });
+  await press('Import CSV');
+  await screen.findByText(/^Line 2/);
+  await press('Import');
+  expect(await screen.findByText('Imported 1 record')).toBeOnTheScreen();
+  expect(await logbook.readPeriod(ALL_TIME)).toMatchObject([
+    { slot: 'bedtime', value: 104 },
+    { text: '散歩' },
+  ]);
+});

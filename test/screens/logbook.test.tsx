@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { ALL_TIME } from '../../src/domain/days';
 import { glucose, insulin, memo, pill } from '../support/records';
 import { press, renderApp, settle, startInput, TODAY, type } from '../support/renderApp';
@@ -134,4 +135,51 @@ it('shows a failed read as a failure, never as an empty logbook', async () => {
   await renderApp({ connection: failing });
   expect(await screen.findAllByText('Could not read your records')).toHaveLength(2);
   expect(screen.queryByText('No readings yet')).toBeNull();
+});
+
+it('closes the top sheet on the system’s back action', async () => {
+  await renderApp();
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await press('Input');
+  await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect(screen.queryByText('What do you want to log?')).toBeNull();
+});
+
+it('logs usual doses only on a tap, and keeps the sheet when the write fails', async () => {
+  const earlier = ['2026-03-12', '2026-03-13'].map((day) => insulin(day, 'breakfast', 6));
+  const { sql, logbook } = await renderApp({ prepare: (book) => book.addReadings(earlier) });
+  await press('Doses');
+  jest.spyOn(sql, 'runAsync').mockRejectedValueOnce(new Error('locked'));
+  await press('Log breakfast doses');
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  expect(await logbook.readPeriod(ALL_TIME)).toMatchObject(earlier);
+  await press('Log breakfast doses');
+  expect(await logbook.readPeriod(ALL_TIME)).toMatchObject([...earlier, insulin(TODAY, 'breakfast', 6)]);
+});
+
+it('does not log the next slot’s pill on a double tap of "Save and next"', async () => {
+  const { logbook } = await renderApp({ prepare: (book) => book.addMedication('medication', 'Metformin') });
+  await startInput('Medication');
+  await press('Save and next');
+  await press('Save and next');
+  expect(await logbook.readPeriod(ALL_TIME)).toMatchObject([pill(TODAY, 'breakfast', 1)]);
+});
+
+it('opens Trends, the Notebook and a cell of it', async () => {
+  await renderApp({ prepare: withReading });
+  await press('Trends');
+  expect(await screen.findByText('No lows recorded')).toBeOnTheScreen();
+  await press('Notebook');
+  await press(/^Before breakfast: 100/);
+  expect(await screen.findByLabelText('Value')).toHaveDisplayValue('100');
+});
+
+it('does not show yesterday’s doses as today’s in a sheet left open overnight', async () => {
+  await renderApp({ prepare: (book) => book.addReadings([insulin(TODAY, 'breakfast', 6)]) });
+  await press('Doses');
+  expect(await screen.findByTestId('logged-dose')).toBeOnTheScreen();
+  jest.setSystemTime(new Date(2026, 2, 15, 7, 30));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(await screen.findByText('Not logged yet')).toBeOnTheScreen();
+  expect(screen.queryByTestId('logged-dose')).toBeNull();
 });

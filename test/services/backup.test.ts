@@ -11,6 +11,7 @@ import { backupOf, contentsOf, openFilled, sampleContents } from '../support/con
 import { createSaboteur } from '../support/saboteur';
 import { openSqlite } from '../support/sqlite';
 
+const PAGE = 16_384;
 const OLD = sampleContents(3);
 const NEW = { ...sampleContents(70, 2), settings: { ...OLD.settings, glucoseUnit: 'mmol/L' } };
 const inspect = (bytes) => inspectBackup(memoryDevice().databases, bytes);
@@ -49,8 +50,8 @@ describe('a file that is not a valid backup', () => {
     ],
     ['the magic bytes alone', 'damaged', (good) => good.slice(0, 16)],
     ['a backup short by one byte', 'damaged', (good) => good.slice(0, -1)],
-    ['a backup short by whole pages', 'damaged', (good) => good.slice(0, -8192)],
-    ['zeroed pages', 'damaged', (good) => good.fill(0, good.length - 12_288, good.length - 4096)],
+    ['a backup short by whole pages', 'damaged', (good) => good.slice(0, -2 * PAGE)],
+    ['zeroed pages', 'damaged', (good) => good.fill(0, -3 * PAGE, -PAGE)],
     ['an oversized file', 'tooLarge', () => new Uint8Array(MAX_BACKUP_BYTES + 1)],
   ])('is refused: %s', async (_name, fault, spoil) => {
     await expect(inspect(spoil(await backupOf(NEW)))).rejects.toMatchObject({ fault });

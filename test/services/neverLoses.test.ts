@@ -152,6 +152,7 @@ const ACTIONS = {
     const { outcome } = await preview(csv, {
       name: 'mgdL-kg.csv',
       logbook: opened.logbook,
+      insulins: { insulin: '' },
       decisions: { usesFile },
     });
     await afterSafetyCopy((copies) => commitImport(opened.database, copies, outcome));

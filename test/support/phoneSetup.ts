@@ -1,7 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 
+import { Dimensions } from 'react-native';
+
 configure({ asyncUtilTimeout: 15_000 });
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

@@ -2,7 +2,7 @@ import { G, Line, Text } from 'react-native-svg';
 import { VictoryAxis } from 'victory-native';
 import { useAppearance } from '../../context/appearance';
 import type { Span } from '../../domain/graph/scales';
-import { fontFamilies } from '../../theme';
+import { fontFamilies, type ColorName } from '../../theme';
 
 /** SVG text does not follow the system's text size, so charts scale it themselves. */
 export const AXIS_TEXT_SIZE = 12;
@@ -11,11 +11,12 @@ interface ChartTextProps {
   x?: number;
   y?: number;
   text?: string;
+  color?: ColorName;
   anchor: 'start' | 'middle' | 'end';
 }
 
 /** A label centred on `y`. It also stands in for Victory's own, which passes props the browser rejects. */
-export function ChartText({ x, y = 0, text, anchor }: ChartTextProps) {
+export function ChartText({ x, y = 0, text, anchor, color = 'muted' }: ChartTextProps) {
   const { colors, textScale } = useAppearance();
   const size = AXIS_TEXT_SIZE * textScale;
   return (
@@ -25,7 +26,7 @@ export function ChartText({ x, y = 0, text, anchor }: ChartTextProps) {
       textAnchor={anchor}
       fontSize={size}
       fontFamily={fontFamilies[500]}
-      fill={colors.muted}
+      fill={colors[color]}
     >
       {text}
     </Text>

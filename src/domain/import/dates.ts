@@ -80,10 +80,11 @@ export function possibleOrders(dates: readonly FileDate[], today: Day): DateOrde
   const orders: DateOrder[] = isOpen ? ['dmy', 'mdy'] : [likeliest];
 
   // 26/03/14 may put the year first. That is taken seriously where it gives fewer years, or later ones.
+  const numeric = dates.filter(({ dmy, mdy, ymd }) => dmy !== ymd || mdy !== ymd);
   const yearsIn = (order: DateOrder) =>
-    [...new Set(dates.flatMap((date) => date[order]?.slice(0, 4) ?? []))].sort();
+    [...new Set(numeric.flatMap((date) => date[order]?.slice(0, 4) ?? []))].sort();
   const [first, last] = [yearsIn('ymd'), yearsIn(likeliest)];
-  const isPlausible = dates.filter(({ ymd }) => ymd && ymd <= today).length * 2 > dates.length;
+  const isPlausible = numeric.filter(({ ymd }) => ymd && ymd <= today).length * 2 > numeric.length;
   const isTighter =
     first.length < last.length || (first.length === last.length && first.join() > last.join());
   return isPlausible && isTighter ? [...orders, 'ymd'] : orders;

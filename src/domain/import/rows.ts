@@ -14,7 +14,7 @@ const LINES_AT_ONCE = 100;
 const ROWS_BETWEEN_PAUSES = 4000;
 
 /** Some rows from line `start` on, and where to go on. An open quote costs its own line, not the rest of the file. */
-export function parseSome(
+function parseSome(
   lines: readonly string[],
   start: number,
   delimiter: string,

@@ -3,11 +3,12 @@ import type { Progress } from '../slices';
 import { unitsIn, type FileUnit } from './cells';
 import { nameColumns, type Column } from './columns';
 import { findHeader } from './header';
-import { markMisaligned, parseAll, parseSome, type Row } from './rows';
+import { markMisaligned, parseAll, type Row } from './rows';
 
 export const MAX_CSV_BYTES = 50_000_000;
 export const MAX_CSV_ROWS = 500_000;
 const DELIMITERS = ['\t', ';', ',', '|'];
+const LINES_SEARCHED = 60;
 const SAMPLES = 3;
 
 export type CsvFault = 'tooLarge' | 'notUtf8' | 'noTable';
@@ -52,10 +53,11 @@ export async function readTable(
   if (lines.length > MAX_CSV_ROWS + 1) return 'tooLarge';
 
   // The separator is the one that gives the best headings: title rows and decimal commas mislead a count.
-  const { delimiter, headings, depth } = DELIMITERS.map((one) => ({
-    delimiter: one,
-    ...findHeader(parseSome(lines, 0, one).rows),
-  })).reduce((best, one) => (one.score > best.score ? one : best));
+  const start = lines.slice(0, LINES_SEARCHED);
+  const headers = await Promise.all(
+    DELIMITERS.map(async (one) => ({ delimiter: one, ...findHeader(await parseAll(start, one)) })),
+  );
+  const { delimiter, headings, depth } = headers.reduce((best, one) => (one.score > best.score ? one : best));
   if (headings.length < 2) return 'noTable';
 
   const all = await parseAll(lines, delimiter, onProgress);

@@ -17,7 +17,7 @@ export interface FileValue {
   /** In the file's unit. Null is a check mark. */
   amount: number | null;
   unit?: FileUnit;
-  /** The drug's name. Empty for an insulin that is known to have none. */
+
   drug?: string;
   /** For an insulin that the file does not name. */
   insulin?: InsulinRole;
@@ -46,6 +46,7 @@ function roleOfValue(
   column: Column,
   { kind, qualifier, unit: unitText }: RowContext,
   unit: FileUnit | undefined,
+  isSole: boolean,
 ): Role {
   const byUnit = isAmong(WEIGHT_UNITS, unit)
     ? 'weight'
@@ -54,20 +55,26 @@ function roleOfValue(
       : unitText && !unit
         ? 'unknown'
         : 'glucose';
-  const role = column.role === 'value' ? (kind ?? byUnit) : column.role;
+  const namedKind = isSole && kind && TYPES[kind] && TYPES[kind] !== TYPES[column.role] ? kind : undefined;
+  const role = column.role === 'value' ? (kind ?? byUnit) : (namedKind ?? column.role);
   if (role === 'glucose') return [kind, qualifier].find((one) => isAmong(EXCLUDED_ROLES, one)) ?? role;
   return role === 'insulin' && isAmong(INSULIN_ROLES, qualifier) ? qualifier : role;
 }
 
-function readValue(text: string, column: Column, context: RowContext): FileValue | SkipReason {
+/** A row's kind and unit describe its `value` column, or its sole column of numbers. */
+function readValue(
+  text: string,
+  column: Column,
+  context: RowContext,
+  isSole: boolean,
+): FileValue | SkipReason {
   const quantity = readQuantity(text);
   const rowUnit = context.unit ? unitsIn(context.unit)[0] : undefined;
-  const role = roleOfValue(column, context, quantity?.unit ?? rowUnit ?? column.unit);
+  const role = roleOfValue(column, context, quantity?.unit ?? rowUnit ?? column.unit, isSole);
   const type = TYPES[role];
   if (!type) return isAmong(EXCLUDED_ROLES, role) ? role : 'unknownKind';
 
-  // A unit column belongs to the `value` column. Beside others, it counts where it fits.
-  const isRowsUnit = column.role === 'value' || isAmong<string>(UNITS_OF[type], rowUnit);
+  const isRowsUnit = isSole || column.role === 'value' || isAmong<string>(UNITS_OF[type], rowUnit);
   const unit = quantity?.unit ?? (isRowsUnit ? rowUnit : undefined) ?? column.unit;
   if (unit ? !isAmong<string>(UNITS_OF[type], unit) : isRowsUnit && context.unit) return 'wrongUnit';
   if (!quantity && !(type === 'medication' && isBlank(text)))
@@ -77,7 +84,7 @@ function readValue(text: string, column: Column, context: RowContext): FileValue
   if (type !== 'insulin' && type !== 'medication') return value;
   const drug = column.role === 'value' ? tidyName(unguarded(context.drug ?? '')) : '';
   if (drug !== '' || type === 'medication') return spellingProblem(drug) ? 'badName' : { ...value, drug };
-  if (role === 'insulin' && context.hasSlot) return { ...value, drug };
+
   return { ...value, insulin: isAmong(INSULIN_ROLES, role) ? role : 'rapid' };
 }
 
@@ -89,6 +96,7 @@ export function readValues(
 ): FileValue[] {
   const values: FileValue[] = [];
   const parts: FileValue[] = [];
+  const isSole = columns.filter(({ role }) => isAmong(MEASURED_ROLES, role)).length === 1;
   for (const column of columns) {
     const { index, role } = column;
     const text = cells[index] ?? '';
@@ -96,7 +104,7 @@ export function readValues(
       if (!isBlank(text)) skip(role, text);
     } else if (isAmong(MEASURED_ROLES, role) && (!isBlank(text) || (role === 'value' && context.isTaken))) {
       const isKindless = role === 'value' && !context.kind && context.hasSlot;
-      const value = isKindless ? 'unknownKind' : readValue(text, column, context);
+      const value = isKindless ? 'unknownKind' : readValue(text, column, context, isSole);
       if (typeof value === 'string') skip(value, value === 'badName' ? (context.drug ?? '') : text);
       else (role === 'rapidPart' ? parts : values).push(value);
     }

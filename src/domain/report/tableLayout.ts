@@ -32,7 +32,7 @@ function entryLines(entries: Entry[], ems: number): number {
   return lines;
 }
 
-/** The four columns of a dose type share their width by what they have to hold. */
+/** The eight dose columns share their width by what they have to hold. */
 function valueShares(rows: LogbookRow[]): number[] {
   const columns = VALUE_COLUMNS.map(({ type }, index) => ({
     type,
@@ -40,19 +40,17 @@ function valueShares(rows: LogbookRow[]): number[] {
       (most, row) =>
         Math.max(
           most,
-          sumOf(row.cells[index] ?? [], ({ code, figure }) => code.length + figure.length),
+          sumOf(row.cells[index] ?? [], (entry) => entryWidth(entry) + widthOf(' ')),
         ),
       0.01,
     ),
   }));
-  return columns.map(({ type, need }) => {
-    if (type === 'glucose' || type === 'weight') return SHARES[type];
-    const group = columns.filter((column) => column.type === type);
-    return (
-      LEAST_DOSE_SHARE +
-      ((SHARES[type] - LEAST_DOSE_SHARE) * group.length * need) / sumOf(group, (column) => column.need)
-    );
-  });
+  const doses = columns.filter(({ type }) => type === 'insulin' || type === 'medication');
+  const sparePerNeed =
+    sumOf(doses, ({ type }) => SHARES[type] - LEAST_DOSE_SHARE) / sumOf(doses, ({ need }) => need);
+  return columns.map((column) =>
+    doses.includes(column) ? LEAST_DOSE_SHARE + sparePerNeed * column.need : SHARES[column.type],
+  );
 }
 
 export function layOutTable(rows: LogbookRow[], fontSize: number, hasMemoColumn: boolean): TableLayout {

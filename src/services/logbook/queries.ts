@@ -3,6 +3,7 @@ import { ALL_TIME, lengthOf, shiftDay, singleDay, type Day, type Period } from '
 import {
   compareRecords,
   isGlucose,
+  isReading,
   type DataType,
   type DayMemo,
   type GlucoseRecord,
@@ -99,14 +100,16 @@ export async function readHistoryPage(
   return { records: compacted(records.reverse()), older: days[DAYS_PER_PAGE] ?? null };
 }
 
-/** The list keeps every page scrolled past. Without timestamps or repeated strings, a row is a fifth the size. */
+/** The list keeps every page that was scrolled past, so readings drop their timestamps and share their strings. */
 function compacted(records: LogRecord[]): ListedRecord[] {
-  const seen = new Map<unknown, unknown>();
-  const shared = (value: unknown) => seen.get(value) ?? (seen.set(value, value), value);
+  const strings = new Map<string, string>();
+  function shared<Text extends string>(text: Text): Text {
+    if (!strings.has(text)) strings.set(text, text);
+    return strings.get(text) as Text;
+  }
   return records.map((record) => {
-    const fields = Object.entries(record).filter(([name]) => name !== 'createdAt' && name !== 'updatedAt');
-    return Object.fromEntries(
-      fields.map(([name, value]) => [name, shared(value)]),
-    ) as unknown as ListedRecord;
+    if (!isReading(record)) return record;
+    const { id, type, date, slot, medicationId, value, checked } = record;
+    return { id, type: shared(type), date: shared(date), slot: shared(slot), medicationId, value, checked };
   });
 }

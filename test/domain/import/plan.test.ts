@@ -111,6 +111,17 @@ it('lets the user place a notebook’s insulin columns', async () => {
   ]);
 });
 
+it.each([
+  ['Type', 'Carbs', 'Insulin', ['03-14 lunch 25'], ['3 carbs']],
+  ['Unit', 'g', 'IE', [], ['3 wrongUnit', '4 wrongUnit']],
+])(
+  'never reads another %s as glucose, whatever its column is called',
+  async (heading, carbs, units, added, remarks) => {
+    const file = `"My" log\nDate,Glucose,${heading}\n2026-03-14 07:00,45,${carbs}\n2026-03-14 12:00,25,${units}`;
+    expect(await preview(file)).toMatchObject({ added, remarks });
+  },
+);
+
 it('does not let one slip settle a unit', async () => {
   expect((await preview('Date,Weight\n2026-03-14,62.5\n2026-03-15,625')).weight).toBeDefined();
   expect((await preview('Date,Bedtime\n2026-03-14,5.8\n2026-03-15,58')).glucose).toBeDefined();

@@ -1,4 +1,6 @@
+import Replace from 'lucide-react-native/icons/arrow-right-left';
 import { useId, useState } from 'react';
+import { ask } from '../../../components/flows/ask';
 import { goHome } from '../../../components/flows/navigation';
 import { withProgress } from '../../../components/flows/withProgress';
 import { createMeter } from '../../../components/ui/ProgressBar';
@@ -36,9 +38,18 @@ export function useImport(table: Table) {
   const outcome = read.data?.plan && outcomeOf(read.data.plan, decisions);
   const count = outcome ? outcome.added.length + outcome.replacing.length : 0;
 
+  const mayReplace = (replaced: number) =>
+    replaced === 0 ||
+    ask({
+      glyph: Replace,
+      title: t('import.replaceTitle', { count: replaced }),
+      message: t('import.replaceMessage'),
+      answers: [{ value: true, label: t('entry.replace') }],
+    });
+
   const commit = () =>
     run(async () => {
-      if (!outcome) return;
+      if (!outcome || !(await mayReplace(outcome.replacing.length))) return;
       await withProgress(t('import.importing'), (onProgress) =>
         change(() => commitImport(database, files.privateFolder, outcome, onProgress)),
       );

@@ -17,9 +17,13 @@ import { DayHeading } from './DayHeading';
 // Keyed by record, a new top row would be mounted last, and so be the last that keys and screen readers reach.
 const keyOf = (_item: HistoryItem, index: number) => String(index);
 const renderItem = ({ item }: { item: HistoryItem }) => (
-  <View style={styles.item}>
-    {item.type === 'day' ? <DayHeading date={item.date} /> : <RecordRow record={item} />}
-  </View>
+  <>
+    {item.map((line, index) => (
+      <View key={index} style={styles.item}>
+        {line.type === 'day' ? <DayHeading date={line.date} /> : <RecordRow record={line} />}
+      </View>
+    ))}
+  </>
 );
 
 /** Says whether there is nothing yet, or perhaps only nothing of the chosen types. */

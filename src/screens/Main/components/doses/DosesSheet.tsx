@@ -6,24 +6,29 @@ import { AppText } from '../../../../components/ui/AppText';
 import { ButtonRow } from '../../../../components/ui/ButtonRow';
 import { Segments } from '../../../../components/ui/Choices';
 import { Loaded } from '../../../../components/ui/Loaded';
+import { useClock, useDoseDay, useToday } from '../../../../context/clock';
 import { present, useDismiss } from '../../../../context/overlays';
 import { useProfile } from '../../../../context/profile';
 import { useRead } from '../../../../context/storage';
 import { useWording } from '../../../../context/wording';
-import { dayOf, shiftDay, timeOf } from '../../../../domain/days';
+import { shiftDay, timeOf, type Day } from '../../../../domain/days';
 import { DOSE_TYPES } from '../../../../domain/medications';
-import { doseDayAt, doseSlotAt } from '../../../../domain/slots';
+import { doseSlotAt } from '../../../../domain/slots';
 import { dosesOn, learningPeriod } from '../../../../domain/usualDoses';
 import { SlotDosesCard } from './SlotDosesCard';
 
 /** Answers "did I take it?" for today and yesterday, and logs a slot's usual doses in one tap. */
-function DosesSheet({ opened }: { opened: Date }) {
+function DosesSheet() {
   const { t, nearDay } = useWording();
   const { medications } = useProfile();
   const dismiss = useDismiss();
-  const today = dayOf(opened);
-  const [day, setDay] = useState(doseDayAt(opened));
-  const isCatchingUp = day !== doseDayAt(opened);
+  // It follows the clock: left open overnight, it must not show yesterday's doses as today's.
+  const [today, doseDay] = [useToday(), useDoseDay()];
+  const currentSlot = useClock((now) => doseSlotAt(timeOf(now)));
+  const days = [shiftDay(today, -1), today];
+  const [chosenDay, setDay] = useState<Day>();
+  const day = days.find((one) => one === chosenDay) ?? doseDay;
+  const isCatchingUp = day !== doseDay;
   const read = useRead(
     ['doseHistory', day],
     async (logbook) => ({ day, records: await logbook.readPeriod(learningPeriod(day), DOSE_TYPES) }),
@@ -40,10 +45,10 @@ function DosesSheet({ opened }: { opened: Date }) {
   const dayChoice = (
     <Segments
       label={t('common.date')}
-      options={[shiftDay(today, -1), today]}
+      options={days}
       value={day}
       labelOf={(date) => nearDay(date, today) ?? date}
-      onChange={setDay}
+      onChange={(date) => setDay(date === doseDay ? undefined : date)}
     />
   );
   const otherDoses = DOSE_TYPES.map((type) => ({
@@ -57,7 +62,7 @@ function DosesSheet({ opened }: { opened: Date }) {
       <Loaded read={read} height={320}>
         {(shown) =>
           dosesOn(shown.day, shown.records, medications).map((doses) => {
-            const isCurrent = !isCatchingUp && doses.slot === doseSlotAt(timeOf(opened));
+            const isCurrent = !isCatchingUp && doses.slot === currentSlot;
             return (
               <SlotDosesCard
                 key={shown.day + doses.slot}
@@ -78,4 +83,4 @@ function DosesSheet({ opened }: { opened: Date }) {
   );
 }
 
-export const openDoses = (): void => void present(() => <DosesSheet opened={new Date()} />);
+export const openDoses = (): void => void present(() => <DosesSheet />);

@@ -1,4 +1,4 @@
-import { G, Line } from 'react-native-svg';
+import { G, Line, Rect } from 'react-native-svg';
 import { Axis, ChartText } from '../../../../components/charts/Axes';
 import { useAppearance } from '../../../../context/appearance';
 import { useSettings } from '../../../../context/profile';
@@ -63,16 +63,23 @@ export function WeightLane({ series, layout: { across, values }, x, radius }: La
   );
 }
 
-/** A line per insulin, from zero to the largest dose, which is labelled. */
+/** A line per insulin, from zero to the largest dose, which is labelled. Its own ground sets it apart from glucose. */
 export function InsulinLane({ series, layout: { across, insulin }, x, radius }: LaneProps) {
   const { colors, textScale } = useAppearance();
   const { number } = useWording();
+  const top = insulin[0] + 5 * textScale;
   const most = Math.max(1, ...series.insulin.flatMap((line) => heights(line.points)));
-  const y = linearScale([0, most], [insulin[1] - 1, insulin[0] + 9 * textScale]);
+  const y = linearScale([0, most], [insulin[1] - 2, insulin[0] + 11 * textScale]);
   return (
     <G>
-      <ChartText x={across[0] - 5} y={y(most) + 2} text={number(most)} anchor="end" />
-      <Line x1={across[0]} x2={across[1]} y1={y(0)} y2={y(0)} stroke={colors.blushOutline} />
+      <Rect y={top} width={across[1]} height={insulin[1] - top} rx={5} fill={colors.blush} />
+      <ChartText
+        x={across[0] - 3}
+        y={y(most) + 2 * textScale}
+        text={number(most)}
+        anchor="end"
+        color="accent"
+      />
       <G testID="series-insulin">
         {series.insulin.map(({ medicationId, points }, index) => (
           <StrokedSeries

@@ -32,8 +32,9 @@ async function photograph(
   await page.getByTestId('series-glucose').waitFor();
   const app = drive(page);
   await tour(app, createWording({ language, region, decimalMark: '.', uses24Hours: true }), async (place) => {
-    if (everythingFolder || places.test(place))
-      await page.screenshot({ path: `${folder}/${place}-${language}.png`, style: HIDE_TOASTS });
+    if (!everythingFolder && !places.test(place)) return;
+    await page.waitForTimeout(400);
+    await page.screenshot({ path: `${folder}/${place}-${language}.png`, style: HIDE_TOASTS });
   });
   if (language !== 'en') return;
 

@@ -36,8 +36,12 @@ export async function tour(
   await field(t('entry.value')).fill('52');
   if (await app.control(starting(t('entry.slot'))).isVisible()) await see('slots', starting(t('entry.slot')));
   await choose(t('slots.after_lunch'));
-  await see('replace', save);
-  await see('low', t('entry.keepBoth'));
+  await tap(save);
+  await app.dialog.waitFor();
+  await see('replace');
+  await tap(t('entry.keepBoth'));
+  await app.control(t('main.retest')).waitFor();
+  await see('low');
   await see('retest', t('main.retest'));
   await see('medication', cancel, t('main.input'), t('types.medication'));
   await see('name', t('names.add.medication'), save);

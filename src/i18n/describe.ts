@@ -14,7 +14,7 @@ import type { Profile } from '../domain/settings';
 import { isAfterMeal, type DoseSlot, type GlucoseSlot, type Slot } from '../domain/slots';
 import type { Wording } from './wording';
 
-export const CHECK_MARK = '✓';
+const CHECK_MARK = '✓';
 
 export const spaced = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' ');
 export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');

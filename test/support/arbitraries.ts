@@ -12,13 +12,13 @@ const oneOf = (options) => fc.constantFrom(...options);
 const made = (make, ...parts) => fc.tuple(...parts).map((values) => make(...values));
 
 /** Text full of what trips up CSV, SQL and HTML. */
-export const anyText = (maxLength) =>
+const anyText = (maxLength) =>
   fc
     .string({ unit: oneOf([...'aZ1 ,;"\'=+-@＝<>&%_\\|朝食ｶ𠮷é']), minLength: 1, maxLength, size: 'max' })
     .map((text) => text.trim())
     .filter(Boolean);
 
-export const anyDay = between(0, 11).map((offset) => shiftDay('2026-02-23', offset));
+const anyDay = between(0, 11).map((offset) => shiftDay('2026-02-23', offset));
 const anyTime = made(timeFromParts, between(0, 23), between(0, 59));
 const mgdl = between(20, 600);
 const halves = (max) => between(0, max * 2).map((count) => count / 2);
@@ -28,21 +28,21 @@ const kg = fc.oneof(
 );
 
 /** Ids 1 to 3 are insulins, of which the third is deleted, and 4 to 6 are medications. */
-export const anyReading = fc.oneof(
+const anyReading = fc.oneof(
   made(glucose, anyDay, oneOf(GLUCOSE_SLOTS), mgdl),
   made(insulin, anyDay, oneOf(DOSE_SLOTS), halves(100), oneOf([null, 1, 2, 3])),
   made(pill, anyDay, oneOf(DOSE_SLOTS), between(4, 6), fc.option(halves(99))),
   made(weight, anyDay, kg),
 );
-export const anyExtraCheck = made(
+const anyExtraCheck = made(
   (day, time, value) => extra(day, time, value, glucoseSlotAt(time)),
   anyDay,
   anyTime,
   mgdl,
 );
-export const anyMemo = made(memo, anyDay, anyText(50));
+const anyMemo = made(memo, anyDay, anyText(50));
 
-export const anySettings = fc
+const anySettings = fc
   .record({
     glucoseUnit: oneOf(['mg/dL', 'mmol/L']),
     weightUnit: oneOf(['kg', 'lb']),

@@ -5,7 +5,7 @@ import type { Span } from '../../domain/graph/scales';
 import { fontFamilies, type ColorName } from '../../theme';
 
 /** SVG text does not follow the system's text size, so charts scale it themselves. */
-export const AXIS_TEXT_SIZE = 12;
+const AXIS_TEXT_SIZE = 12;
 
 interface ChartTextProps {
   x?: number;

@@ -4,7 +4,7 @@ import { isAmong, readName } from './roles';
 import type { Row } from './rows';
 import { readTag } from './tags';
 
-export const MAX_COLUMNS = 200;
+const MAX_COLUMNS = 200;
 
 export interface Header {
   headings: string[];

@@ -6,7 +6,7 @@ import { findHeader } from './header';
 import { markMisaligned, parseAll, type Row } from './rows';
 
 export const MAX_CSV_BYTES = 50_000_000;
-export const MAX_CSV_ROWS = 500_000;
+const MAX_CSV_ROWS = 500_000;
 const DELIMITERS = ['\t', ';', ',', '|'];
 const LINES_SEARCHED = 60;
 const SAMPLES = 3;

@@ -8,6 +8,8 @@ import { linesOf, widthOf } from './textSize';
 const SHARES = { date: 15, glucose: 9, insulin: 7, medication: 8, weight: 11, memo: 41 };
 /** What a dose column keeps for its heading when its neighbours need the room. */
 const LEAST_DOSE_SHARE = 5.5;
+/** The text that this least width holds. */
+const LEAST_DOSE_EMS = 1.8;
 /** The rule and padding of a cell. */
 const CELL_EDGES = { across: 2, acrossText: 5, down: 2.5 };
 const MONTHLY_PAGES_FROM = 63;
@@ -40,7 +42,7 @@ function valueShares(rows: LogbookRow[]): number[] {
       (most, row) =>
         Math.max(
           most,
-          sumOf(row.cells[index] ?? [], (entry) => entryWidth(entry) + widthOf(' ')),
+          sumOf(row.cells[index] ?? [], (entry) => entryWidth(entry) + widthOf(' ')) - LEAST_DOSE_EMS,
         ),
       0.01,
     ),
@@ -73,7 +75,7 @@ export const shrinkToFit = (entry: Entry, width: number, fontSize: number): numb
 export const notesOf = (row: LogbookRow, layout: TableLayout): string[] =>
   [row.extras, layout.memoWidth === 0 ? row.memo : ''].filter(Boolean);
 
-export function rowHeight(row: LogbookRow, layout: TableLayout): number {
+function rowHeight(row: LogbookRow, layout: TableLayout): number {
   const { fontSize, valueWidths, memoWidth, dateWidth } = layout;
   const heightOf = (lines: number) => lines * fontSize * LINE_HEIGHT + CELL_EDGES.down;
   const textLines = (text: string, width: number) =>

@@ -14,6 +14,8 @@ export interface UsualDose extends ReadingKey {
   type: DoseType;
   /** Null is a check mark. An amount that is not steady has to be asked for. */
   amount: number | null | 'ask';
+  /** The same drug, logged that day in a slot where it is not usual. It may be this very dose. */
+  elsewhere?: Dose;
 }
 
 export interface SlotDoses {
@@ -61,6 +63,7 @@ export function dosesOn(
     doses.filter((dose) => days.includes(dose.date) && isStillListed(dose, medications)),
     (dose) => placeOf({ ...dose, date: day }),
   );
+  const unusual = logged.filter((dose) => !isUsual(histories.get(placeOf(dose)) ?? [], days));
   for (const dose of logged) histories.delete(placeOf(dose));
 
   const offered = [...histories.values()]
@@ -68,7 +71,15 @@ export function dosesOn(
     .sort(([a], [b]) => compareRecords(a, { ...b, date: a.date }))
     .map((history): UsualDose => {
       const { type, slot, medicationId } = history[0];
-      return { type, slot, medicationId, date: day, amount: steadyAmount(history.map(({ value }) => value)) };
+      const elsewhere = unusual.findLast((dose) => dose.medicationId === medicationId);
+      return {
+        type,
+        slot,
+        medicationId,
+        elsewhere,
+        date: day,
+        amount: steadyAmount(history.map(({ value }) => value)),
+      };
     });
   return DOSE_SLOTS.map((slot) => ({
     slot,

@@ -98,6 +98,7 @@ export const en = {
     logged: 'Logged',
     loggedAt: 'Logged {{time}}',
     amountOf: 'Amount of {{name}}',
+    elsewhere: 'Already logged under {{slot}}: {{amount}}',
     askAmount: 'Enter the amount you took, or untick it.',
     log: {
       breakfast: 'Log breakfast doses',
@@ -480,7 +481,7 @@ export const en = {
       slotTaken: 'An earlier row already fills this place',
       badName: 'The name is missing, over 30 characters or has an emoji',
       unknownKind: 'Not a kind of record that can be imported',
-      repeated: 'Repeats an earlier row',
+      repeated: 'Repeats an earlier value',
       noValue: 'The row has no value',
       sensor: 'Sensor data, not a fingerstick',
       control: 'A control test, not a reading',

@@ -99,6 +99,7 @@ export const ja: Catalogue = {
     logged: '記録済み',
     loggedAt: '{{time}} に記録',
     amountOf: '{{name}}の量',
+    elsewhere: '{{slot}}に記録があります：{{amount}}',
     askAmount: '使った量を入力するか、チェックを外してください。',
     log: {
       breakfast: '朝食の分を記録',
@@ -475,7 +476,7 @@ export const ja: Catalogue = {
       slotTaken: '同じ欄に、先の行の値が入ります',
       badName: '名前がないか、30文字を超えるか、絵文字を含みます',
       unknownKind: '取り込めない種類の記録です',
-      repeated: '先の行と同じ内容です',
+      repeated: '先にある値と同じ内容です',
       noValue: '値のない行です',
       sensor: 'センサーの値で、指先の測定ではありません',
       control: 'コントロール液の測定です',

@@ -76,6 +76,18 @@ test('yesterday’s doses can be unticked and changed first', async ({ app, page
   await expect(app.rows.first()).toContainText('Mar 19');
 });
 
+test('a dose logged in another slot than usual is not offered as if it were still to take', async ({
+  app,
+}) => {
+  await restoreLogbook(app, ROUTINE);
+  await app.enter('Insulin', 'Dinner', '14');
+  await app.tap('Doses');
+  await expect(app.control('Bedtime', 'group')).toContainText('Already logged under Dinner: 14 units');
+  await expect(app.control('Log bedtime doses')).toBeDisabled();
+  await app.control('Glargine', 'checkbox').click();
+  await expect(app.control('Log bedtime doses')).toBeEnabled();
+});
+
 test.describe('at night', () => {
   test.use({ time: '03:00' });
 

@@ -33,11 +33,21 @@ export const hasRoom = (model, kind) =>
   kind !== 'insulin' || model.names.filter((one) => one.kind === kind && one.active).length < 2;
 
 export function imported(model, records, usesFile) {
+  // Of new insulins, the most recently used get the places in the user's list.
+  const lastUse = ({ name }) =>
+    records
+      .filter((other) => other.name === name)
+      .map(({ date }) => date)
+      .sort()
+      .at(-1);
+  for (const { type, name } of [...records].sort((a, b) => lastUse(b).localeCompare(lastUse(a)))) {
+    if (name && !model.names.some((known) => known.name === name))
+      model = withName(model, type, name, hasRoom(model, type));
+  }
   for (const record of records) {
     const here = model.records.filter((other) => spotOf(other) === spotOf(record));
     if (here.some((other) => lineOf(other) === lineOf(record)) || (here.length > 0 && !usesFile)) continue;
-    if (record.name && !model.names.some(({ name }) => name === record.name))
-      model = withName(model, record.type, record.name, hasRoom(model, record.type));
+
     if (record.type === 'insulin' && record.value % 1)
       model = { ...model, settings: { ...model.settings, halfUnitPen: true } };
     model = withRecord(model, record, { editing: here[0] });

@@ -10,6 +10,7 @@ import type { Report, SkipReason } from './remarks';
 import { contextReader } from './rowContext';
 import type { Row } from './rows';
 import { glucoseSlotOf, readTag, type MealTag } from './tags';
+import { readTime, type FileTime } from './times';
 import { readValues, type FileValue } from './values';
 
 interface Placed {
@@ -42,6 +43,21 @@ function slotOf(
 const filedUnder = (slot: Slot, day: Day, time: ClockTime | undefined) =>
   time ? dayOfSlot(slot.endsWith('dinner') ? 'bedtime' : slot, day, time) : day;
 
+const momentAt = (day: Day, clock: FileTime | undefined) =>
+  clock ? `${day} ${clock.time} ${100 + clock.seconds}` : day;
+
+/** A sheet with as many time columns as glucose columns pairs them in order. */
+function pairedTimes(columns: Column[]): Map<Column, number | undefined> {
+  const [times = [], readings = []] = ['time', 'glucose'].map((wanted) =>
+    columns.filter(({ role }) => role === wanted),
+  );
+  return new Map(
+    times.length > 1 && times.length === readings.length
+      ? readings.map((column, at) => [column, times[at]?.index])
+      : [],
+  );
+}
+
 interface Reader {
   columns: Column[];
   momentOf(row: Row): ReturnType<typeof localMoment>;
@@ -56,6 +72,7 @@ export async function readItems(
   onProgress?: Progress,
 ): Promise<Item[]> {
   const contextOf = contextReader(columns);
+  const ownTimes = pairedTimes(columns);
   const tagIn = remembering(readTag);
   const noteColumns = columns.filter(({ role }) => role === 'note');
 
@@ -81,10 +98,12 @@ export async function readItems(
     const notes = noteColumns.flatMap(({ index }) => cells[index] || []);
     const tag: MealTag = takesTag ? Object.assign({}, ...notes.map(tagIn), context.tag) : context.tag;
 
-    const { time, seconds = 0 } = context.clock ?? dated.clock ?? {};
-    const moment = time ? `${dated.day} ${time} ${100 + seconds}` : dated.day;
+    const rowClock = context.clock ?? dated.clock;
     const first = items.length;
     for (const value of values) {
+      const timeIndex = ownTimes.get(value.column);
+      const clock = timeIndex === undefined ? rowClock : readTime(cells[timeIndex] ?? '');
+      const [time, moment] = [clock?.time, momentAt(dated.day, clock)];
       const slot = slotOf(value, tag, time);
       if (slot)
         items.push(
@@ -103,12 +122,14 @@ export async function readItems(
         items.push({
           type: 'memo',
           line,
-          moment,
+          moment: momentAt(dated.day, rowClock),
           date: items[first]?.date ?? dated.day,
           text: unguarded(note),
         });
     }
-    return items.length === first && !hasRemark ? 'noValue' : undefined;
+    const lacksValue =
+      context.hasSlot && context.kind !== 'note' ? values.length === 0 : items.length === first;
+    return lacksValue && !hasRemark ? 'noValue' : undefined;
   }
 
   function account(row: Row) {

@@ -64,6 +64,10 @@ async function readDates(rows: Row[], columns: Column[], today: Day, onProgress:
   const dates = new Map<string, FileDate>();
   const keep = (cell: string, date = readDate(cell)) => date && dates.set(cell, date);
   await inSlices([...new Set(rows.map(cellOf))], 1500, keep, onProgress);
+  // A spreadsheet writes plain dates as midnight. Taken for a time, that would move bedtime to the day before.
+  if ([...dates.values()].every(({ clock }) => !clock || clock.time === '00:00')) {
+    for (const date of dates.values()) date.clock = undefined;
+  }
   const options = possibleOrders([...dates.values()], today);
   const readings = (date: FileDate) => new Set(options.flatMap((order) => date[order] ?? [])).size;
   const [example = ''] = [...dates].find(([, date]) => readings(date) > 1) ?? [...dates][0] ?? [];

@@ -1,5 +1,5 @@
 // What a row says about all of its values: their time, meal, kind and unit.
-import { isNo, isYes, remembering, simplified } from './cells';
+import { isBlank, isNo, isYes, remembering, simplified } from './cells';
 import type { Column } from './columns';
 import { isAmong, readName, type Role } from './roles';
 import { readTag, type MealTag } from './tags';
@@ -46,6 +46,7 @@ export function contextReader(columns: Column[]): (cells: string[]) => RowContex
       const cell = cells[index];
       if (!cell) continue;
       if (role === 'time' || role === 'slot') {
+        if (isBlank(cell)) continue;
         context.hasSlot ||= role === 'slot';
         context.clock ??= timeIn(cell);
         Object.assign(context.tag, tagIn(cell));

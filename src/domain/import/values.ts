@@ -14,6 +14,7 @@ import type { MealTag } from './tags';
 export interface FileValue {
   type: MeasurementDraft['type'];
   text: string;
+  column: Column;
   /** In the file's unit. Null is a check mark. */
   amount: number | null;
   unit?: FileUnit;
@@ -80,13 +81,16 @@ function readValue(
   if (!quantity && !(type === 'medication' && isBlank(text)))
     return isOffScale(text) ? 'offScale' : 'notNumber';
 
-  const value: FileValue = { type, text, unit, amount: quantity?.amount ?? null, tag: column.tag };
+  const value: FileValue = { type, text, column, unit, amount: quantity?.amount ?? null, tag: column.tag };
   if (type !== 'insulin' && type !== 'medication') return value;
   const drug = column.role === 'value' ? tidyName(unguarded(context.drug ?? '')) : '';
   if (drug !== '' || type === 'medication') return spellingProblem(drug) ? 'badName' : { ...value, drug };
 
   return { ...value, insulin: isAmong(INSULIN_ROLES, role) ? role : 'rapid' };
 }
+
+const isInOtherUnit = (a: FileValue, b: FileValue) =>
+  a.type === b.type && !a.tag && !b.tag && a.unit && b.unit && a.unit !== b.unit;
 
 export function readValues(
   cells: string[],
@@ -106,6 +110,7 @@ export function readValues(
       const isKindless = role === 'value' && !context.kind && context.hasSlot;
       const value = isKindless ? 'unknownKind' : readValue(text, column, context, isSole);
       if (typeof value === 'string') skip(value, value === 'badName' ? (context.drug ?? '') : text);
+      else if (values.some((other) => isInOtherUnit(other, value))) skip('repeated', text);
       else (role === 'rapidPart' ? parts : values).push(value);
     }
   }

@@ -122,6 +122,30 @@ it.each([
   },
 );
 
+it.each([
+  ['dates written as midnight', 'Date,Bedtime\n2026-03-14 00:00:00,120', ['03-14 bedtime 120'], []],
+  [
+    'a time for each reading',
+    'Date,Time,BG,Time,BG\n2026-03-14,07:00,100,12:00,130',
+    ['03-14 before_breakfast 100', '03-14 before_lunch 130'],
+    [],
+  ],
+  [
+    'one reading in both units',
+    'Date,Time,BG mg/dL,BG mmol/L\n2026-03-14,07:00,105,5.8',
+    ['03-14 before_breakfast 105'],
+    ['2 repeated'],
+  ],
+  [
+    'a value missing beside its day’s memo',
+    'date,slot,type,medication,value,checked,memo\n2026-03-14,lunch,medication,X,,?,hi',
+    ['03-14 hi'],
+    ['2 noValue'],
+  ],
+])('reads a sheet with %s', async (_name, file, added, remarks) =>
+  expect(await preview(file)).toMatchObject({ added, remarks }),
+);
+
 it('does not let one slip settle a unit', async () => {
   expect((await preview('Date,Weight\n2026-03-14,62.5\n2026-03-15,625')).weight).toBeDefined();
   expect((await preview('Date,Bedtime\n2026-03-14,5.8\n2026-03-15,58')).glucose).toBeDefined();

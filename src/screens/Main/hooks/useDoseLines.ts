@@ -10,10 +10,10 @@ import { amountField } from '../../../i18n/amountField';
 export function useDoseLines(offered: UsualDose[]) {
   const settings = useSettings();
   const wording = useWording();
-  const [unticked, setUnticked] = useState<string[]>([]);
+  const [flipped, setFlipped] = useState<string[]>([]);
   const [typed, setTyped] = useState<Record<string, string>>({});
 
-  const lines = offered.map(({ amount, ...place }) => {
+  const lines = offered.map(({ amount, elsewhere, ...place }) => {
     const key = placeOf(place);
     const field =
       amount === null
@@ -27,8 +27,9 @@ export function useDoseLines(offered: UsualDose[]) {
       place,
       field,
       draft,
-      isTicked: !unticked.includes(key),
-      toggle: () => setUnticked(toggled(unticked, key)),
+      elsewhere,
+      isTicked: !elsewhere !== flipped.includes(key),
+      toggle: () => setFlipped(toggled(flipped, key)),
       type: (text: string) => setTyped({ ...typed, [key]: text }),
     };
   });

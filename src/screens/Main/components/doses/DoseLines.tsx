@@ -48,7 +48,9 @@ export function LoggedDose({ dose }: { dose: Dose }) {
 /** A usual dose that is not logged yet, to untick or change. */
 export function OfferedDose({ line }: { line: DoseLine }) {
   const wording = useWording();
-  const name = titleOf(line.place, useProfile().medications, wording);
+  const profile = useProfile();
+  const name = titleOf(line.place, profile.medications, wording);
+  const other = line.elsewhere && describeRecord(line.elsewhere, profile, wording);
   const field = line.isTicked ? line.field : undefined;
   return (
     <>
@@ -63,6 +65,11 @@ export function OfferedDose({ line }: { line: DoseLine }) {
           />
         )}
       </View>
+      {other && (
+        <AppText variant="label">
+          {wording.t('doses.elsewhere', { slot: other.when, amount: other.amount.text })}
+        </AppText>
+      )}
       {field?.number.status === 'blank' && (
         <AppText variant="detail" color="muted">
           {wording.t('doses.askAmount')}

@@ -15,12 +15,16 @@ const onPhone = (platform) => ({
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED.join('|')})/)`,
     '/node_modules/@react-native/babel-preset/',
+    // Plain JavaScript already, and the slowest file to transform.
+    '/ReactFabric-dev.js$',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
 });
 
 module.exports = {
   testTimeout: 60_000,
+  // By default Jest leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',

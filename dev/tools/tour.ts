@@ -26,7 +26,8 @@ export async function tour(
 
   await see('main');
   await see('day-details', starting(t('display.graph')));
-  await see('doses', close, t('doses.title'));
+  await see('edit', close, starting(t('slots.before_lunch')));
+  await see('doses', cancel, t('doses.title'));
   await see('input', close, t('main.input'));
   await see('entry', t('types.glucose'), '1', '1', '8');
   await see('refused', '8');

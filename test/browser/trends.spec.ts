@@ -12,7 +12,7 @@ test('Trends says what it needs while there is too little', async ({ app, page }
   await expect(page.getByText('No lows recorded')).toBeVisible();
 });
 
-test('a cell of the notebook opens Entry on its day and slot', async ({ app }) => {
+test('a cell of the notebook opens Entry on its day and slot, to fill or to empty', async ({ app }) => {
   await app.tap(
     'Trends',
     'Notebook',
@@ -25,6 +25,8 @@ test('a cell of the notebook opens Entry on its day and slot', async ({ app }) =
   );
   await app.tap(/^After lunch: 150 .*Good, Tue, Feb 3/);
   await expect(app.field('Value')).toHaveValue('150');
+  await app.tap('Delete', 'Delete');
+  await expect(app.control('After lunch: add a reading, Tue, Feb 3, 2026')).toBeVisible();
 });
 
 test.describe('with a year of records', () => {

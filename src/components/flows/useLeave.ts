@@ -12,20 +12,23 @@ export function useLeave(hasUnsavedWork: boolean) {
   const navigation = useNavigation();
   const isLeaving = useRef(false);
 
+  const mayDiscard = async (title: string, message: string) =>
+    !hasUnsavedWork ||
+    ask({
+      glyph: Undo,
+      title,
+      message,
+      cancelLabel: t('leave.stay'),
+      answers: [{ value: true, label: t('leave.discard') }],
+    });
+
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    const mayLeave =
-      isLeaving.current ||
-      (await ask({
-        glyph: Undo,
-        title: t('leave.title'),
-        message: t('leave.message'),
-        cancelLabel: t('leave.stay'),
-        answers: [{ value: true, label: t('leave.discard') }],
-      }));
+    const mayLeave = isLeaving.current || (await mayDiscard(t('leave.title'), t('leave.message')));
     if (mayLeave) navigation.dispatch(data.action);
   });
 
   return {
+    mayDiscard,
     /** A screen stays up for a moment after it is left, and must not save again then. */
     hasLeft: () => isLeaving.current,
     leave() {

@@ -10,7 +10,7 @@ import { useImportFile } from '../../context/importFile';
 import { useWording } from '../../context/wording';
 import type { Table } from '../../domain/import/table';
 import { Columns } from './components/Columns';
-import { PlanDetails } from './components/PlanDetails';
+import { PlanLines } from './components/PlanLines';
 import { PlanSummary } from './components/PlanSummary';
 import { Questions } from './components/Questions';
 import { useImport } from './hooks/useImport';
@@ -43,7 +43,7 @@ function ImportForm({ table }: { table: Table }) {
             {outcome && (
               <PlanSummary table={table} outcome={outcome} decisions={decisions} onDecide={decide} />
             )}
-            {outcome && <PlanDetails outcome={outcome} />}
+            {outcome && <PlanLines outcome={outcome} />}
             <Columns which="known" table={table} preview={preview} onAnswer={answer} />
           </>
         )}

@@ -1,5 +1,7 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../../components/layout/Screen';
+import { IconButton } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
 import { DateField, TimeField } from '../../../components/ui/DateTimeField';
 import { FieldMessage } from '../../../components/ui/FieldMessage';
@@ -17,7 +19,7 @@ import { SlotPicker } from './SlotPicker';
 import { ValuePanel } from './ValuePanel';
 
 /** Below this height, in points at normal text size, a pinned keypad would leave the form no room. */
-const ROOM_TO_PIN = { medication: 760, other: 600 };
+const ROOM_TO_PIN = { longForm: 760, shortForm: 600 };
 
 interface EntryFormProps {
   params: EntryParams;
@@ -30,7 +32,8 @@ export function EntryForm({ params, editing }: EntryFormProps) {
   const { textScale, isLargeText } = useAppearance();
   const { type, moment, dose, value, ...entry } = useEntry(params, editing);
   const isPinned =
-    useWindowDimensions().height / textScale >= ROOM_TO_PIN[type === 'medication' ? type : 'other'];
+    useWindowDimensions().height / textScale >=
+    ROOM_TO_PIN[editing || type === 'medication' ? 'longForm' : 'shortForm'];
   const previous = usePreviousValue(entry.place);
 
   const numberPad = dose.mode === 'number' && (
@@ -58,7 +61,11 @@ export function EntryForm({ params, editing }: EntryFormProps) {
   );
 
   return (
-    <Screen title={t(`types.${moment.extraCheck ? 'extra_glucose' : type}`)} footer={footer}>
+    <Screen
+      title={t(`types.${moment.extraCheck ? 'extra_glucose' : type}`)}
+      action={editing && <IconButton glyph={Trash} label={t('common.delete')} onPress={entry.remove} />}
+      footer={footer}
+    >
       <View style={styles.moment}>
         <DateField label={t('common.date')} value={moment.date} onChange={moment.setDate} />
         {moment.extraCheck && (

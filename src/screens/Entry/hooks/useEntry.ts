@@ -62,5 +62,6 @@ export function useEntry(params: EntryParams, editing: Measurement | undefined) 
     save: saveThen(leave),
     saveAndNext: saveThen(startNext),
     cancel: leave,
+    remove: () => run(async () => editing && (await deleteRecord(editing)) && leave()),
   };
 }

@@ -1,5 +1,3 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import { ask } from '../../../components/flows/ask';
 import { useDeleteRecord } from '../../../components/flows/useDeleteRecord';
 import { useLeave } from '../../../components/flows/useLeave';
 import { useAction } from '../../../context/action';
@@ -26,7 +24,7 @@ export function useMemoForm({ date, saved, onDateChange }: MemoFormProps) {
   const field = useMemoText(saved?.text ?? '');
   const text = field.text.trim();
   const isChanged = text !== (saved?.text ?? '');
-  const { leave } = useLeave(isChanged);
+  const { leave, mayDiscard } = useLeave(isChanged);
 
   const save = () =>
     run(async () => {
@@ -40,16 +38,7 @@ export function useMemoForm({ date, saved, onDateChange }: MemoFormProps) {
 
   async function changeDate(next: Day) {
     if (next === date) return;
-    const mayDiscard =
-      !isChanged ||
-      (await ask({
-        glyph: Calendar,
-        title: t('memo.changeDateTitle'),
-        message: t('memo.changeDateMessage'),
-        cancelLabel: t('leave.stay'),
-        answers: [{ value: true, label: t('leave.discard') }],
-      }));
-    if (mayDiscard) onDateChange(next);
+    if (await mayDiscard(t('memo.changeDateTitle'), t('memo.changeDateMessage'))) onDateChange(next);
   }
 
   return { field, canSave: text !== '' || saved !== null, save, cancel: leave, changeDate };

@@ -43,12 +43,12 @@ function LineList<T extends { line: number }>({ title, items, describe }: LineLi
   );
 }
 
-interface PlanDetailsProps {
+interface PlanLinesProps {
   outcome: Outcome;
 }
 
 /** What becomes of each line of the file. What calls for a look comes first. */
-export function PlanDetails({ outcome }: PlanDetailsProps) {
+export function PlanLines({ outcome }: PlanLinesProps) {
   const wording = useWording();
   const { t } = wording;
   const profile = { settings: useSettings(), medications: outcome.medications };

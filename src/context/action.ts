@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { showToast } from './toasts';
 import { useWording } from './wording';
 
@@ -9,7 +9,6 @@ const isDiskFull = (error: unknown) => /disk is full|no space left|enough space/
 export function useAction() {
   const { t } = useWording();
   const running = useRef(false);
-  const [isBusy, setBusy] = useState(false);
 
   async function run<T>(
     action: () => Promise<T>,
@@ -17,7 +16,6 @@ export function useAction() {
   ): Promise<T | undefined> {
     if (running.current) return undefined;
     running.current = true;
-    setBusy(true);
     try {
       return await action();
     } catch (error) {
@@ -25,9 +23,8 @@ export function useAction() {
       return undefined;
     } finally {
       running.current = false;
-      setBusy(false);
     }
   }
 
-  return { run, isBusy };
+  return { run };
 }

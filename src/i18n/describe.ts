@@ -9,7 +9,7 @@ import {
   type Units,
 } from '../domain/measures';
 import { nameOf, type Medication } from '../domain/medications';
-import { dataTypeOf, type RecordDraft } from '../domain/records';
+import { dataTypeOf, type Dose, type RecordDraft } from '../domain/records';
 import type { Profile } from '../domain/settings';
 import { isAfterMeal, type DoseSlot, type GlucoseSlot, type Slot } from '../domain/slots';
 import type { Wording } from './wording';
@@ -126,6 +126,12 @@ export function describeRecord(
     amount: describeAmount(record.type, value, settings, wording),
     grade: dataTypeOf(record) === 'glucose' && value !== null ? gradeOf(value, slot, settings) : null,
   };
+}
+
+/** A dose's name, with its amount if it has one. */
+export function describeDose(dose: Dose, profile: Profile, wording: Wording): string {
+  const { title, amount } = describeRecord(dose, profile, wording);
+  return spaced(title, dose.checked ? '' : amount.text);
 }
 
 /** What an import calls the insulins that the user has no name for. */

@@ -9,6 +9,7 @@ import { listedBelow, type LowReading } from '../domain/stats/lows';
 import type { Trends } from '../domain/stats/trends';
 import {
   describeAmount,
+  describeDose,
   describeFigure,
   describeRecord,
   dotted,
@@ -150,10 +151,7 @@ export function describeLow({ reading, doses }: LowReading, profile: Profile, wo
     amount,
     when: dotted(wording.day(reading.date, 'shortWithYear'), when),
     doses: [...groupBy(doses, ({ slot }) => slot)].map(([slot, inSlot]) => {
-      const names = inSlot.map((dose) => {
-        const words = describeRecord(dose, profile, wording);
-        return spaced(words.title, dose.checked ? '' : words.amount.text);
-      });
+      const names = inSlot.map((dose) => describeDose(dose, profile, wording));
       return wording.t('common.labelled', { label: slotName(slot, wording), value: wording.list(names) });
     }),
   };

@@ -11,15 +11,6 @@ export const simplified = (cell: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** A reader that remembers its answers, since a file repeats the same few dates and words. */
-export function remembering<T>(read: (cell: string) => T): (cell: string) => T {
-  const answers = new Map<string, T>();
-  return (cell) => {
-    if (!answers.has(cell)) answers.set(cell, read(cell));
-    return answers.get(cell) as T;
-  };
-}
-
 export type FileUnit = GlucoseUnit | WeightUnit | 'insulin';
 
 const UNIT_SPELLINGS: Record<FileUnit, string> = {

@@ -1,9 +1,9 @@
 // Every row becomes items with a day and a slot, or a remark that says why not.
+import { remembering } from '../collections';
 import { unguarded } from '../csv';
 import type { ClockTime, Day } from '../days';
 import { inSlices, type Progress } from '../slices';
 import { dayOfSlot, doseSlotAt, glucoseSlotAt, type Slot } from '../slots';
-import { remembering } from './cells';
 import type { Column } from './columns';
 import type { localMoment } from './dates';
 import type { Report, SkipReason } from './remarks';
@@ -27,12 +27,8 @@ export type Item = ValueItem | NoteItem;
 
 const ROWS_PER_SLICE = 2000;
 
-function slotOf(
-  { type, tag: ownTag }: FileValue,
-  rowTag: MealTag,
-  time: ClockTime | undefined,
-): Slot | undefined {
-  const tag = ownTag ? { ...rowTag, ...ownTag } : rowTag;
+function slotOf({ type, column }: FileValue, rowTag: MealTag, time: ClockTime | undefined): Slot | undefined {
+  const tag = column.tag ? { ...rowTag, ...column.tag } : rowTag;
   if (type === 'weight') return 'none';
   if (type === 'glucose') return glucoseSlotOf(tag, time);
   if (type === 'extra_glucose') return time === undefined ? undefined : glucoseSlotAt(time);
@@ -94,7 +90,8 @@ export async function readItems(
     };
     const values = readValues(cells, columns, context, skip);
     const takesTag =
-      !context.hasSlot && (hasRemark || values.some(({ type, tag }) => type !== 'weight' && !tag?.meal));
+      !context.hasSlot &&
+      (hasRemark || values.some(({ type, column }) => type !== 'weight' && !column.tag?.meal));
     const notes = noteColumns.flatMap(({ index }) => cells[index] || []);
     const tag: MealTag = takesTag ? Object.assign({}, ...notes.map(tagIn), context.tag) : context.tag;
 

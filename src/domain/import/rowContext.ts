@@ -1,5 +1,6 @@
 // What a row says about all of its values: their time, meal, kind and unit.
-import { isBlank, isNo, isYes, remembering, simplified } from './cells';
+import { remembering } from '../collections';
+import { isBlank, isNo, isYes, simplified } from './cells';
 import type { Column } from './columns';
 import { isAmong, readName, type Role } from './roles';
 import { readTag, type MealTag } from './tags';

@@ -9,7 +9,6 @@ import { MEASURED_ROLES, type Column } from './columns';
 import type { SkipReason } from './remarks';
 import { EXCLUDED_ROLES, INSULIN_ROLES, isAmong, type InsulinRole, type Role } from './roles';
 import type { RowContext } from './rowContext';
-import type { MealTag } from './tags';
 
 export interface FileValue {
   type: MeasurementDraft['type'];
@@ -22,7 +21,6 @@ export interface FileValue {
   drug?: string;
   /** For an insulin that the file does not name. */
   insulin?: InsulinRole;
-  tag?: MealTag;
 }
 
 const TYPES: Partial<Record<Role, FileValue['type']>> = {
@@ -81,7 +79,7 @@ function readValue(
   if (!quantity && !(type === 'medication' && isBlank(text)))
     return isOffScale(text) ? 'offScale' : 'notNumber';
 
-  const value: FileValue = { type, text, column, unit, amount: quantity?.amount ?? null, tag: column.tag };
+  const value: FileValue = { type, text, column, unit, amount: quantity?.amount ?? null };
   if (type !== 'insulin' && type !== 'medication') return value;
   const drug = column.role === 'value' ? tidyName(unguarded(context.drug ?? '')) : '';
   if (drug !== '' || type === 'medication') return spellingProblem(drug) ? 'badName' : { ...value, drug };
@@ -90,7 +88,7 @@ function readValue(
 }
 
 const isInOtherUnit = (a: FileValue, b: FileValue) =>
-  a.type === b.type && !a.tag && !b.tag && a.unit && b.unit && a.unit !== b.unit;
+  a.type === b.type && !a.column.tag && !b.column.tag && a.unit && b.unit && a.unit !== b.unit;
 
 export function readValues(
   cells: string[],

@@ -1,5 +1,5 @@
 import { groupBy } from '../collections';
-import { periodEnding } from '../days';
+import { includesDay, periodEnding } from '../days';
 import { gradeOf, type Grade, type Thresholds } from '../grades';
 import { compareText, type SlotGlucose } from '../records';
 import type { GlucoseSlot } from '../slots';
@@ -21,8 +21,8 @@ export interface Pattern {
 
 function latestRun(hits: SlotGlucose[], least: number) {
   for (const { date: to } of [...hits].reverse()) {
-    const start = periodEnding(to, WITHIN_DAYS).from;
-    const readings = hits.filter(({ date }) => start <= date && date <= to);
+    const week = periodEnding(to, WITHIN_DAYS);
+    const readings = hits.filter(({ date }) => includesDay(week, date));
     if (readings.length >= least) return [{ readings, from: readings[0]?.date ?? to, to }];
   }
   return [];

@@ -14,7 +14,6 @@ const tableOf = ({ type }: Pick<RecordDraft, 'type'>) =>
 const ROWS_PER_STATEMENT = 5000;
 
 /** Rows travel as one JSON text: binding each value by itself costs many times what SQLite does with it. */
-
 async function insertRows(
   sql: SqlConnection,
   table: keyof typeof COLUMNS,

@@ -1,4 +1,5 @@
 // Questions that any logbook answers through its plain reads.
+import { remembering } from '../../domain/collections';
 import { ALL_TIME, lengthOf, shiftDay, singleDay, type Day, type Period } from '../../domain/days';
 import {
   compareRecords,
@@ -35,7 +36,10 @@ export async function memoOf(logbook: Logbook, date: Day): Promise<DayMemo | nul
 /** The newest memos, and doses by name, that hold every word of the query. SQLite cannot fold Japanese. */
 export async function search(logbook: Logbook, query: string, limit: number): Promise<LogRecord[]> {
   const words = searchable(query).split(' ');
-  const isMatch = (text: string) => words.every((word) => searchable(text).includes(word));
+  function isMatch(text: string): boolean {
+    const haystack = searchable(text);
+    return words.every((word) => haystack.includes(word));
+  }
   const ids = (await logbook.readProfile()).medications
     .filter(({ name }) => isMatch(name))
     .map(({ id }) => id);
@@ -102,11 +106,7 @@ export async function readHistoryPage(
 
 /** The list keeps every page that was scrolled past, so readings drop their timestamps and share their strings. */
 function compacted(records: LogRecord[]): ListedRecord[] {
-  const strings = new Map<string, string>();
-  function shared<Text extends string>(text: Text): Text {
-    if (!strings.has(text)) strings.set(text, text);
-    return strings.get(text) as Text;
-  }
+  const shared = remembering(<Text extends string>(text: Text) => text);
   return records.map((record) => {
     if (!isReading(record)) return record;
     const { id, type, date, slot, medicationId, value, checked } = record;

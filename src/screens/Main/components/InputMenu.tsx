@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
+import { openEntry } from '../../../components/flows/navigation';
 import { Sheet } from '../../../components/layout/Sheet';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon, IconDisc } from '../../../components/ui/Icon';
@@ -42,7 +43,8 @@ function InputMenu({ onPick }: InputMenuProps) {
 
 export async function openInputMenu(): Promise<void> {
   const type = await present<DataType>((answer) => <InputMenu onPick={answer} />);
-  if (type) router.navigate(type === 'memo' ? '/memo' : { pathname: '/entry', params: { type } });
+  if (type === 'memo') router.navigate('/memo');
+  else if (type) openEntry({ type });
 }
 
 const styles = StyleSheet.create({

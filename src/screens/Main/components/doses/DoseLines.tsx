@@ -11,7 +11,7 @@ import { TickTile } from '../../../../components/ui/TickTile';
 import { useProfile } from '../../../../context/profile';
 import { useWording } from '../../../../context/wording';
 import { clockTimeOf, type Dose } from '../../../../domain/records';
-import { describeRecord, spaced, titleOf } from '../../../../i18n/describe';
+import { describeDose, describeRecord, titleOf } from '../../../../i18n/describe';
 import { space } from '../../../../theme';
 import type { DoseLine } from '../../hooks/useDoseLines';
 
@@ -19,9 +19,8 @@ import type { DoseLine } from '../../hooks/useDoseLines';
 export function LoggedDose({ dose }: { dose: Dose }) {
   const wording = useWording();
 
-  const { title, amount } = describeRecord(dose, useProfile(), wording);
   const time = clockTimeOf(dose);
-  const what = spaced(title, dose.checked ? '' : amount.text);
+  const what = describeDose(dose, useProfile(), wording);
   const when = time ? wording.t('doses.loggedAt', { time: wording.time(time) }) : wording.t('doses.logged');
 
   return (

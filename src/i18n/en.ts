@@ -466,6 +466,7 @@ export const en = {
     line: 'Line {{line}}: {{text}}',
     reasons: {
       broken: 'The quotes or separators do not match the columns',
+      otherTable: 'Part of another table. Save that table as a file of its own',
       badDate: 'No date with a day, month and year',
       future: 'The date is in the future',
       badTime: 'The time or slot cannot be read',

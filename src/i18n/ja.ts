@@ -461,6 +461,7 @@ export const ja: Catalogue = {
     line: '{{line}}行目：{{text}}',
     reasons: {
       broken: '引用符や区切りが列と合っていません',
+      otherTable: '別の表の行です。その表だけのファイルに分けてください',
       badDate: '年月日のそろった日付がありません',
       future: '未来の日付です',
       badTime: '時刻や時間帯を読み取れません',

@@ -1,4 +1,4 @@
-import { readQuantity } from './cells';
+import { readQuantity, simplified } from './cells';
 import { readDate } from './dates';
 import { isAmong, readName } from './roles';
 import type { Row } from './rows';
@@ -27,8 +27,8 @@ function joined(upper: string[], lower: string[]): string[] {
 
 /** The headings among a file's first rows. A file that has none gets empty ones. */
 export function findHeader(rows: Row[]): Header {
-  const candidates = rows.map(({ cells, isBroken }, index): Header => {
-    const filled = isBroken || cells.length > MAX_COLUMNS ? [] : cells.filter(Boolean);
+  const candidates = rows.map(({ cells, fault }, index): Header => {
+    const filled = fault || cells.length > MAX_COLUMNS ? [] : cells.filter(Boolean);
     if (filled.some(readDate))
       return { headings: cells.map(() => ''), depth: 0, score: filled.length / MAX_COLUMNS };
     const lower = rows[index + 1]?.cells.slice(0, MAX_COLUMNS) ?? [];
@@ -46,5 +46,30 @@ export function findHeader(rows: Row[]): Header {
     headings: [],
     depth: 0,
     score: 0,
+  });
+}
+
+const beginsTable = (cells: string[]) =>
+  cells.length <= MAX_COLUMNS &&
+  !cells.some((cell) => /^\d[\d .,:/-]*$/.test(cell) || readDate(cell)) &&
+  cells.some((cell) => readName(cell).role === 'date') &&
+  cells.filter(Boolean).length > 1;
+
+/** The rows that hold data. A file can hold several tables, and a row of another must not be read as this one's. */
+export function dataRows(all: Row[], { headings, depth }: Header): Row[] {
+  const ours = headings.map(simplified);
+  let under: 'title' | 'ours' | 'other' = depth === 0 ? 'ours' : 'title';
+  return all.filter((row, index) => {
+    if (!row.cells.some(Boolean)) return false;
+    if (index === depth - 1 || row.cells.every((cell, at) => cell === '' || simplified(cell) === ours[at])) {
+      under = 'ours';
+      return false;
+    }
+    if (beginsTable(row.cells)) {
+      under = 'other';
+      return false;
+    }
+    if (under === 'other') row.fault = 'otherTable';
+    return under !== 'title';
   });
 }

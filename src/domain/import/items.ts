@@ -76,7 +76,7 @@ export async function readItems(
 
   function readRow(row: Row): SkipReason | undefined {
     const { line, cells } = row;
-    if (row.isBroken) return 'broken';
+    if (row.fault) return row.fault;
     const dated = momentOf(row);
     if (!dated) return 'badDate';
     if (dated.day > lastDay) return 'future';

@@ -3,6 +3,7 @@ import { EXCLUDED_ROLES, isAmong } from './roles';
 /** Why something in the file is not imported. Those that call for a look come first. */
 export const SKIP_REASONS = [
   'broken',
+  'otherTable',
   'badDate',
   'future',
   'badTime',

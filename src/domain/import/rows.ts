@@ -5,8 +5,8 @@ export interface Row {
   /** Counted from 1, as an editor shows it. */
   line: number;
   cells: string[];
-  /** Its quotes do not pair up, or its cells do not line up with the headings. */
-  isBroken?: boolean;
+  /** Why its cells cannot be read under the headings: they do not line up, or they have headings of their own. */
+  fault?: 'broken' | 'otherTable';
 }
 
 /** Also the most lines that one quoted cell may span. */
@@ -27,7 +27,7 @@ function parseSome(
   );
   const sound = data.slice(0, errors[0]?.row ?? -1);
   if (sound.length === 0)
-    return { rows: [{ line: start + 1, cells: [lines[start] ?? ''], isBroken: true }], next: start + 1 };
+    return { rows: [{ line: start + 1, cells: [lines[start] ?? ''], fault: 'broken' }], next: start + 1 };
 
   let next = start;
   const rows = sound.map((cells) => {
@@ -58,12 +58,16 @@ export async function parseAll(
 
 /** Marks the rows that are wider than the headings. An unquoted 5,8 does that, and would be read as 5. */
 export function markMisaligned(rows: Row[], width: number): void {
-  const wide = rows.filter(({ cells }) => cells.length > width);
+  const sound = rows.filter(({ fault }) => !fault);
+  const wide = sound.filter(({ cells }) => cells.length > width);
   const overflows = ({ cells }: Row) => cells.slice(width).some(Boolean);
   const mayHoldSplitNumber = ({ cells }: Row) =>
     cells.some((cell, index) => /^\d+$/.test(cell) && /^\d$/.test(cells[index + 1] ?? ''));
   // Some programs end every row with a separator. A row that can have no other cause shows that this one does.
-  const usualWidth = wide.find((row) => !overflows(row) && !mayHoldSplitNumber(row))?.cells.length;
-  for (const row of wide)
-    row.isBroken = overflows(row) || (mayHoldSplitNumber(row) && row.cells.length !== usualWidth);
+  const plain = sound.filter((row) => !overflows(row) && !mayHoldSplitNumber(row));
+  const usualWidths = new Set(plain.map(({ cells }) => cells.length));
+  const isUsual = ({ cells }: Row) => usualWidths.size === 1 && usualWidths.has(cells.length);
+  for (const row of wide) {
+    if (overflows(row) || (mayHoldSplitNumber(row) && !isUsual(row))) row.fault = 'broken';
+  }
 }

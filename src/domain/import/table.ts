@@ -2,7 +2,7 @@
 import type { Progress } from '../slices';
 import { unitsIn, type FileUnit } from './cells';
 import { nameColumns, type Column } from './columns';
-import { findHeader } from './header';
+import { dataRows, findHeader } from './header';
 import { markMisaligned, parseAll, type Row } from './rows';
 
 export const MAX_CSV_BYTES = 50_000_000;
@@ -34,8 +34,8 @@ function decoded(bytes: Uint8Array): string | undefined {
 
 function samplesOf(rows: Row[], index: number): string[] {
   const samples = new Set<string>();
-  for (const { cells, isBroken } of rows) {
-    if (cells[index] && !isBroken && samples.add(cells[index]).size === SAMPLES) break;
+  for (const { cells, fault } of rows) {
+    if (cells[index] && !fault && samples.add(cells[index]).size === SAMPLES) break;
   }
   return [...samples];
 }
@@ -57,13 +57,12 @@ export async function readTable(
   const headers = await Promise.all(
     DELIMITERS.map(async (one) => ({ delimiter: one, ...findHeader(await parseAll(start, one)) })),
   );
-  const { delimiter, headings, depth } = headers.reduce((best, one) => (one.score > best.score ? one : best));
+  const header = headers.reduce((best, one) => (one.score > best.score ? one : best));
+  const { delimiter, headings, depth } = header;
   if (headings.length < 2) return 'noTable';
 
   const all = await parseAll(lines, delimiter, onProgress);
-  const repeatsHeadings = (cells: string[]) =>
-    cells.every((cell, index) => cell === '' || cell === headings[index]);
-  const rows = all.slice(depth).filter(({ cells }) => !repeatsHeadings(cells));
+  const rows = dataRows(all, header);
   if (rows.length === 0) return 'noTable';
   markMisaligned(rows, headings.length);
   return {

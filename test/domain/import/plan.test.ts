@@ -146,6 +146,23 @@ it.each([
   expect(await preview(file)).toMatchObject({ added, remarks }),
 );
 
+it.each([
+  ['below', 'Date,Time,Glucose\n2026-03-14,07:00,100\nDate,Time,Weight\n2026-03-15,07:00,72', '4 otherTable'],
+  ['above', 'Date,Pulse\n2026-03-15,72\nDate,Time,Glucose\n2026-03-14,07:00,100', '2 otherTable'],
+  [
+    'inside',
+    'Date,Time,Glucose\nDate,Pulse\n2026-03-15,72\nDATE,TIME,GLUCOSE\n2026-03-14,07:00,100',
+    '3 otherTable',
+  ],
+])('lists the rows of another table %s the one that it reads', async (_where, file, remark) => {
+  expect(await preview(file)).toMatchObject({ added: ['03-14 before_breakfast 100'], remarks: [remark] });
+});
+
+it('takes a trailing separator for the file’s habit only if every plain row has one', async () => {
+  expect((await preview(log('07:00,100,,,', '12:00,110,,,,', '18:00,,2,5,,'))).remarks).toEqual(['4 broken']);
+  expect((await preview(log('07:00,100,,,,', '12:00,110,,,,', '18:00,,2,5,,'))).remarks).toEqual([]);
+});
+
 it('does not let one slip settle a unit', async () => {
   expect((await preview('Date,Weight\n2026-03-14,62.5\n2026-03-15,625')).weight).toBeDefined();
   expect((await preview('Date,Bedtime\n2026-03-14,5.8\n2026-03-15,58')).glucose).toBeDefined();
